@@ -1,0 +1,17 @@
+import { OpenAPIHono } from '@hono/zod-openapi';
+import type { UserRow } from '../database/schema.ts';
+import { createValidationError } from './api-error.ts';
+import { getFieldErrors } from './field-errors.ts';
+
+/** `requireUser` and `requireRole` set both variables. */
+export type AppEnv = { Variables: { user: UserRow; token: string } };
+export type Router = OpenAPIHono<AppEnv>;
+
+/** Returns a router that answers a request which fails its route's schemas with 422 and fieldErrors. */
+export function createRouter(): Router {
+  return new OpenAPIHono<AppEnv>({
+    defaultHook: (result) => {
+      if (!result.success) throw createValidationError(getFieldErrors(result.error));
+    },
+  });
+}
