@@ -1,0 +1,51 @@
+import type { FilesCapability } from '@/device/files';
+
+const STORAGE_URI = 'file:///documents/media/';
+const WEBP_CONTENT = 'RIFF....WEBP';
+
+export type FakeFiles = FilesCapability & {
+  availableBytes: number;
+  /** Resolves to the content of a download. Tests replace it to fail or delay downloads. */
+  fetchContent: (url: string, signal: AbortSignal) => Promise<string>;
+  downloadedUrls: string[];
+  deletedUris: string[];
+  imageCacheClearCount: number;
+};
+
+export function fetchImageContent(): Promise<string> {
+  return Promise.resolve(WEBP_CONTENT);
+}
+
+export function createFakeFiles(): FakeFiles {
+  const storedUris = new Set<string>();
+
+  const files: FakeFiles = {
+    availableBytes: 8_000_000_000,
+    fetchContent: fetchImageContent,
+    downloadedUrls: [],
+    deletedUris: [],
+    imageCacheClearCount: 0,
+
+    listStoredFiles: () => [...storedUris].map((uri) => ({ name: uri.slice(STORAGE_URI.length), uri })),
+    getAvailableBytes: () => files.availableBytes,
+    downloadTemporaryFile: async (url, name, signal) => {
+      const content = await files.fetchContent(url, signal);
+      if (files.availableBytes < content.length) throw new Error('ENOSPC: no space left on device');
+      files.downloadedUrls.push(url);
+      return { uri: `file:///cache/${name}`, bytes: new TextEncoder().encode(content) };
+    },
+    storeFile: (_temporaryUri, name) => {
+      storedUris.add(STORAGE_URI + name);
+      return Promise.resolve({ name, uri: STORAGE_URI + name });
+    },
+    deleteFile: (uri) => {
+      storedUris.delete(uri);
+      files.deletedUris.push(uri);
+    },
+    clearImageCache: () => {
+      files.imageCacheClearCount += 1;
+      return Promise.resolve();
+    },
+  };
+  return files;
+}
