@@ -1,0 +1,50 @@
+import type { Catalog } from '@/i18n/en';
+
+export const favorite: Catalog['favorite'] = {
+  title: 'お気に入り',
+  removed: 'お気に入りから削除しました',
+  undo: '元に戻す',
+  empty: {
+    title: 'お気に入りはまだありません',
+    message: '行きたいスポットの ♡ をタップ',
+    action: 'スポットを探す',
+  },
+  unavailable: {
+    badge: '掲載休止中',
+    unknownName: '保存したスポット',
+    message: '掲載が再開されると、ここに戻ります。',
+    remove: '{{name}}をお気に入りから削除',
+  },
+  location: {
+    title: '保存した場所',
+    emptyTitle: '保存した場所はまだありません',
+    emptyMessage: 'ホテルや駐車場を保存しておけば、迷わず戻れます。',
+    usage: '{{savedCount}} / {{maxCount}}件を保存中',
+    saveSpot: '場所を保存',
+    savePosition: '現在地を保存',
+    label: '名前',
+    suggestions: {
+      hotel: '宿泊先',
+      parking: '駐車した場所',
+      meeting: '集合場所',
+    },
+    saved: '場所を保存しました',
+    view: '表示',
+    savedAt: '{{time}}に保存',
+    rename: '名前を変更',
+    delete: '削除',
+    deleted: '「{{label}}」を削除しました',
+    openInMaps: '地図アプリ',
+    limitReached: '保存できる場所は{{maxCount}}件までです。不要な場所を削除してください。',
+    notSynced: '未同期',
+    notSyncedNotice: 'アカウントに保存できるのは{{maxCount}}件までです。残りは空きができるまでこの端末に保存されます。',
+  },
+  position: {
+    locating: '現在地を取得しています…',
+    accuracy: '誤差は約{{distance}}です',
+    undetermined: '現在地を保存するには、位置情報を許可してください。',
+    denied: '位置情報の利用が許可されていません。',
+    servicesOff: '現在地を保存するには、位置情報サービスをオンにしてください。',
+    timeout: '現在地を取得できません。屋外でお試しください。',
+  },
+};
