@@ -1,5 +1,6 @@
 import js from '@eslint/js';
 import { defineConfig, globalIgnores } from 'eslint/config';
+import reactHooks from 'eslint-plugin-react-hooks';
 import tseslint from 'typescript-eslint';
 
 const TEST_FILES = ['test/**', '**/*.test.{ts,tsx}'];
@@ -38,6 +39,7 @@ export default defineConfig(
       ],
     },
   },
+  { files: ['editor/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended] },
   {
     // Tests assert on parsed JSON, which has no static type.
     files: TEST_FILES,

@@ -1,0 +1,3 @@
+import { runDatabaseCommand } from './run-command.ts';
+
+await runDatabaseCommand(() => console.log('The database schema is up to date.'));
