@@ -1,0 +1,34 @@
+import { cors } from 'hono/cors';
+import { createApp } from '../src/app.ts';
+import type { Dependencies } from '../src/dependencies.ts';
+import { createRouter, type Router } from '../src/http/router.ts';
+
+export type SignInCode = { email: string; code: string };
+
+/** Wraps the production app with what the browser preview and a phone on the local network need. */
+export function createDevelopmentApp(dependencies: Dependencies, signInCodes: SignInCode[]): Router {
+  const productionApp = createApp(dependencies);
+  const { oauth } = dependencies.config;
+  const app = createRouter();
+  app.use(cors({ exposeHeaders: ['ETag', 'Retry-After'] }));
+
+  app.get('/dev/sign-in-codes', (context) => {
+    const email = context.req.query('email')?.trim().toLowerCase();
+    return context.json({ items: signInCodes.filter((item) => !email || item.email === email) });
+  });
+
+  // A phone cannot reach the mock's loopback port, so its authorization request passes through this server.
+  if (oauth) {
+    const { name, clientId, scopes } = oauth;
+    app.get('/auth/social-provider', (context) => {
+      const authorizationEndpoint = new URL('/dev/authorize', context.req.url).href;
+      return context.json({ provider: { name, authorizationEndpoint, clientId, scopes } });
+    });
+    app.get('/dev/authorize', (context) => {
+      return fetch(oauth.authorizationEndpoint + new URL(context.req.url).search, { redirect: 'manual' });
+    });
+  }
+
+  app.all('*', (context) => productionApp.fetch(context.req.raw, context.env));
+  return app;
+}
