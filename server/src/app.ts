@@ -1,6 +1,7 @@
 import { bodyLimit } from 'hono/body-limit';
 import { except } from 'hono/combine';
 import { createAccountRoutes } from './account/routes.ts';
+import { createAdminRoutes } from './admin/routes.ts';
 import { createAuthRoutes } from './auth/routes.ts';
 import { createCatalogRoutes } from './catalog/routes.ts';
 import type { Dependencies } from './dependencies.ts';
@@ -42,6 +43,7 @@ export function createApp(dependencies: Dependencies): Router {
   app.route('/', createFavoriteRoutes(dependencies));
   app.route('/', createSavedLocationRoutes(dependencies));
   app.route('/', createLikeRoutes(dependencies));
+  app.route('/admin', createAdminRoutes(dependencies));
   app.route('/', createEditorRoutes(dependencies));
   return app;
 }

@@ -1,0 +1,18 @@
+import { bodyLimit } from 'hono/body-limit';
+import { createFileTooLargeError } from './errors.ts';
+import { BYTES_PER_MEGABYTE, MAX_IMPORT_MEGABYTES, MULTIPART_OVERHEAD_BYTES } from './limits.ts';
+
+const MAX_IMPORT_BYTES = MAX_IMPORT_MEGABYTES * BYTES_PER_MEGABYTE;
+
+/** Refuses an oversized spreadsheet or track before its body is buffered. */
+export const limitImportBody = bodyLimit({
+  maxSize: MAX_IMPORT_BYTES + MULTIPART_OVERHEAD_BYTES,
+  onError: () => {
+    throw createFileTooLargeError();
+  },
+});
+
+export async function readImportedFile(file: File): Promise<Uint8Array> {
+  if (file.size > MAX_IMPORT_BYTES) throw createFileTooLargeError();
+  return new Uint8Array(await file.arrayBuffer());
+}

@@ -1,0 +1,37 @@
+import { CsvError, parse, type Options } from 'csv-parse/sync';
+import Encoding from 'encoding-japanese';
+import { countBy, maxBy } from 'es-toolkit';
+import { createUnclosedQuoteError, createUnreadableSpreadsheetError } from './errors.ts';
+
+const DELIMITERS = [',', '\t', ';'] as const;
+const SAMPLE_RECORD_COUNT = 50;
+const CSV_OPTIONS: Options = {
+  bom: true,
+  record_delimiter: ['\r\n', '\n', '\r'],
+  relax_column_count: true,
+  relax_quotes: true,
+};
+
+/**
+ * Returns the number of leading records that delimiter splits into equally many cells; more cells break a tie.
+ * csv-parse's `delimiter_auto` is no alternative, because it throws on characters outside ASCII.
+ */
+function getDelimiterScore(text: string, delimiter: string): number {
+  const records = parse(text, { ...CSV_OPTIONS, delimiter, to: SAMPLE_RECORD_COUNT, skip_records_with_error: true });
+  const cellCounts = records.map((record) => record.length).filter((cellCount) => cellCount > 1);
+  const recordCounts = Object.entries(countBy(cellCounts, (cellCount) => cellCount));
+  return Math.max(0, ...recordCounts.map(([cellCount, recordCount]) => recordCount - 1 / Number(cellCount)));
+}
+
+/** Returns one record for each row that a spreadsheet program would show, blank rows included. */
+export function readCsv(bytes: Uint8Array): string[][] {
+  const text = Encoding.convert(bytes, { to: 'UNICODE', type: 'string' });
+  if (text.includes('\0')) throw createUnreadableSpreadsheetError();
+  const delimiter = maxBy(DELIMITERS, (candidate) => getDelimiterScore(text, candidate));
+  try {
+    return parse(text, { ...CSV_OPTIONS, delimiter });
+  } catch (error) {
+    const isUnclosedQuote = error instanceof CsvError && error.code === 'CSV_QUOTE_NOT_CLOSED';
+    throw isUnclosedQuote ? createUnclosedQuoteError(Number(error.records) + 1) : createUnreadableSpreadsheetError();
+  }
+}

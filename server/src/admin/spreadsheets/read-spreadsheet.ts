@@ -1,0 +1,31 @@
+import { sumBy } from 'es-toolkit';
+import { createContentTooLargeError } from '../files/errors.ts';
+import { MAX_COLUMN_COUNT, MAX_HEADER_ROW_COUNT, MAX_ROW_COUNT } from '../files/limits.ts';
+import { normalizeCellText } from './cell-text.ts';
+import { createTooManyColumnsError, createTooManyRowsError } from './errors.ts';
+import { readCsv } from './read-csv.ts';
+import { readXlsx } from './read-xlsx.ts';
+
+const ZIP_SIGNATURE = Buffer.from('PK\x03\x04');
+/** A workbook stores a repeated string once, so its size does not bound the length of its text. */
+const MAX_TOTAL_TEXT_LENGTH = 30_000_000;
+
+/** `rowNumber` is the one-based number that a spreadsheet program shows. */
+export type SheetRow = { rowNumber: number; cells: string[] };
+
+/** Returns the rows of a CSV or XLSX file that are not blank. The format comes from the content, not the file name. */
+export async function readSpreadsheet(bytes: Uint8Array): Promise<SheetRow[]> {
+  const isWorkbook = ZIP_SIGNATURE.equals(bytes.subarray(0, ZIP_SIGNATURE.length));
+  const records = isWorkbook ? await readXlsx(bytes) : readCsv(bytes);
+  const rows: SheetRow[] = [];
+  let totalTextLength = 0;
+  for (const [index, record] of records.entries()) {
+    totalTextLength += sumBy(record, (text) => text.length);
+    if (totalTextLength > MAX_TOTAL_TEXT_LENGTH) throw createContentTooLargeError();
+    const cells = record.map(normalizeCellText);
+    if (cells.findLastIndex(Boolean) >= MAX_COLUMN_COUNT) throw createTooManyColumnsError();
+    if (cells.some(Boolean)) rows.push({ rowNumber: index + 1, cells: cells.slice(0, MAX_COLUMN_COUNT) });
+    if (rows.length > MAX_HEADER_ROW_COUNT + MAX_ROW_COUNT) throw createTooManyRowsError();
+  }
+  return rows;
+}
