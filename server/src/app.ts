@@ -14,6 +14,7 @@ import { logRequests } from './http/request-log.ts';
 import { createRouter, type Router } from './http/router.ts';
 import { createLikeRoutes } from './likes/routes.ts';
 import { createMediaRoutes } from './media/routes.ts';
+import { createPageRoutes } from './pages/routes.ts';
 import { createSavedLocationRoutes } from './saved-locations/routes.ts';
 import { createSocialRoutes } from './social/routes.ts';
 
@@ -43,6 +44,7 @@ export function createApp(dependencies: Dependencies): Router {
   app.route('/', createFavoriteRoutes(dependencies));
   app.route('/', createSavedLocationRoutes(dependencies));
   app.route('/', createLikeRoutes(dependencies));
+  app.route('/', createPageRoutes(dependencies));
   app.route('/admin', createAdminRoutes(dependencies));
   app.route('/', createEditorRoutes(dependencies));
   return app;

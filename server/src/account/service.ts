@@ -49,3 +49,9 @@ export async function deleteAccount(database: Database, user: UserRow): Promise<
     await transaction.delete(users).where(eq(users.id, user.id));
   });
 }
+
+/** Does nothing when no account has this email. */
+export async function deleteAccountByEmail(database: Database, email: string): Promise<void> {
+  const [user] = await database.select().from(users).where(eq(users.email, email));
+  if (user) await deleteAccount(database, user);
+}

@@ -4,15 +4,14 @@ import { emailSchema, languageSchema } from '../common/schemas.ts';
 
 export const codeRequestSchema = z.object({ email: emailSchema, language: languageSchema });
 
-export const codeVerificationSchema = z.object({
-  email: emailSchema,
-  code: z
-    .string()
-    .normalize('NFKC')
-    .trim()
-    .max(100)
-    .openapi({ description: 'Six digits; full-width digits are accepted.' }),
-});
+export const codeSchema = z
+  .string()
+  .normalize('NFKC')
+  .trim()
+  .max(100)
+  .openapi({ description: 'Six digits; full-width digits are accepted.' });
+
+export const codeVerificationSchema = z.object({ email: emailSchema, code: codeSchema });
 
 export const sessionSchema = z.object({ token: z.string(), user: userSchema }).openapi('Session');
 

@@ -1,4 +1,4 @@
-import { and, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { and, getTableColumns, inArray, sql, type SQL } from 'drizzle-orm';
 import type { LikeTargetType } from '../common/taxonomy.ts';
 import type { Database } from '../database/client.ts';
 import { courses, events, frames, spots, type ContentTable } from '../database/schema.ts';
@@ -19,11 +19,11 @@ function selectLikeCount(targetType: LikeTargetType, table: ContentTable): SQL<n
   )`;
 }
 
-export async function findVisibleSpots(database: Database, condition: SQL): Promise<Spot[]> {
+export async function findVisibleSpots(database: Database, ids: string[]): Promise<Spot[]> {
   const rows = await database
     .select({ ...getTableColumns(spots), likeCount: selectLikeCount('spot', spots) })
     .from(spots)
-    .where(and(isVisible(spots), condition))
+    .where(and(isVisible(spots), inArray(spots.id, ids)))
     .orderBy(spots.revision, spots.id);
   return rows.map((row) => ({
     ...toPublicFields(row),
@@ -33,29 +33,29 @@ export async function findVisibleSpots(database: Database, condition: SQL): Prom
   }));
 }
 
-export async function findVisibleCourses(database: Database, condition: SQL): Promise<Course[]> {
+export async function findVisibleCourses(database: Database, ids: string[]): Promise<Course[]> {
   const rows = await database
     .select({ ...getTableColumns(courses), likeCount: selectLikeCount('course', courses) })
     .from(courses)
-    .where(and(isVisible(courses), condition))
+    .where(and(isVisible(courses), inArray(courses.id, ids)))
     .orderBy(courses.revision, courses.id);
   return rows.map(toPublicFields);
 }
 
-export async function findVisibleEvents(database: Database, condition: SQL): Promise<GuideEvent[]> {
+export async function findVisibleEvents(database: Database, ids: string[]): Promise<GuideEvent[]> {
   const rows = await database
     .select()
     .from(events)
-    .where(and(isVisible(events), condition))
+    .where(and(isVisible(events), inArray(events.id, ids)))
     .orderBy(events.revision, events.id);
   return rows.map(toPublicFields);
 }
 
-export async function findVisibleFrames(database: Database, condition: SQL): Promise<Frame[]> {
+export async function findVisibleFrames(database: Database, ids: string[]): Promise<Frame[]> {
   const rows = await database
     .select()
     .from(frames)
-    .where(and(isVisible(frames), condition))
+    .where(and(isVisible(frames), inArray(frames.id, ids)))
     .orderBy(frames.revision, frames.id);
   return rows.map(toPublicFields);
 }

@@ -1,4 +1,4 @@
-import { and, inArray, lte, sql } from 'drizzle-orm';
+import { and, lte, sql } from 'drizzle-orm';
 import type { Collection } from '../common/taxonomy.ts';
 import type { Database } from '../database/client.ts';
 import { courses, events, frames, spots } from '../database/schema.ts';
@@ -39,7 +39,7 @@ export async function getCatalogPage(
     .limit(PAGE_SIZE + 1);
 
   const changedIds = changes.slice(0, PAGE_SIZE).map((change) => change.id);
-  const items = await findVisibleItems(database, inArray(table.id, changedIds));
+  const items = await findVisibleItems(database, changedIds);
   const visibleIds = new Set(items.map((item) => item.id));
 
   const hasMore = changes.length > PAGE_SIZE;

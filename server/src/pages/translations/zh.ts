@@ -1,0 +1,80 @@
+import type { Translations } from './en.ts';
+
+export const zh: Translations = {
+  languageName: '简体中文',
+  languageTag: 'zh-Hans',
+  appName: '云路',
+  tagline: '山阴五市旅游指南',
+  openInApp: '在云路中打开',
+  cities: { izumo: '出云', matsue: '松江', yasugi: '安来', yonago: '米子', sakaiminato: '境港' },
+  genres: {
+    sight: '名胜',
+    shrine_temple: '神社寺院',
+    food: '美食',
+    shop: '购物',
+    onsen: '温泉',
+    lodging: '住宿',
+    nature: '自然',
+  },
+  closures: { weather: '因天气原因暂停开放', maintenance: '因维修暂停开放', holiday: '临时休息' },
+  sections: {
+    sights: '看点',
+    hours: '开放时间',
+    fee: '费用',
+    location: '位置',
+    access: '交通',
+    contact: '联系方式',
+    news: '最新消息',
+    about: '简介',
+    stops: '途经景点',
+    venue: '会场',
+    source: '信息来源',
+  },
+  photoCreditLabel: '图片：',
+  everyDay: '每天',
+  allDay: '24小时开放',
+  walkingCourse: '步行路线',
+  eventEnded: '本活动已结束。',
+  notFound: { title: '找不到此页面', body: '该内容可能已下架。应用里还有更多好去处等你发现。' },
+  errorTitle: '无法加载此页面',
+  privacy: {
+    title: '隐私声明',
+    introduction: '无需账号即可使用云路。我们不展示广告，也不收集使用分析数据。',
+    sections: [
+      {
+        title: '在设备上处理的信息',
+        body: '你的位置、相机画面和运动数据均在设备上处理。你拍摄的照片不会发送给我们。登录之前，收藏和已保存的地点也只存放在设备上。',
+      },
+      {
+        title: '登录后保存的信息',
+        body: '为了在设备间同步，我们会保存你的邮箱地址、昵称、语言、点赞、收藏和已保存的地点。除已保存的地点外，我们不会收到任何位置信息。其他人只能看到点赞总数。邮箱地址仅用于发送验证码。',
+      },
+      {
+        title: '第三方服务',
+        body: '街道地图由Mapbox提供，该公司会收到你的IP地址和所查看的区域。关联社交账号时，我们只记录是否已关联，不保存个人资料或访问令牌。邮件服务商会为投递验证码而处理你的邮箱地址。我们绝不出售你的数据。',
+      },
+      {
+        title: '服务器记录',
+        body: '服务器会记录被请求的页面和时间，其中不含邮箱地址。为防止登录功能被滥用，邮箱地址和IP地址会以不可还原的形式保留约一小时。',
+      },
+      {
+        title: '删除数据',
+        body: '账号会一直保留，直到你在应用的设置中或通过下方链接将其删除。删除后数据会立即清除，备份中的副本将随备份到期而清除。',
+      },
+    ],
+  },
+  deletion: {
+    title: '删除账号',
+    introduction:
+      '此操作将永久删除你的云路账号及其点赞、收藏和已保存的地点。为确认是你本人，我们会通过邮件发送验证码。',
+    emailLabel: '邮箱地址',
+    invalidEmail: '请按 name@example.com 的格式输入。',
+    sendCode: '发送验证码',
+    codeSent: '请输入发送至以下邮箱的6位验证码：',
+    codeLabel: '验证码',
+    warning: '账号删除后无法恢复。',
+    confirm: '永久删除账号',
+    startOver: '重新获取验证码',
+    done: { title: '账号已删除', body: '云路已不再保留此邮箱的账号。感谢一路同行。' },
+  },
+};
