@@ -2,9 +2,11 @@ import type { RefObject } from 'react';
 import type { ViewInstance } from 'react-native';
 import { captureRef, releaseCapture } from 'react-native-view-shot';
 
+export type ViewRef = RefObject<ViewInstance | null>;
+
 export type ViewCaptureCapability = {
   /** Renders a view to a temporary JPEG of its layout size times the pixel ratio, and resolves to the file URI. */
-  captureJpeg: (viewRef: RefObject<ViewInstance | null>) => Promise<string>;
+  captureJpeg: (viewRef: ViewRef) => Promise<string>;
   /** Deletes a file that `captureJpeg` created. */
   deleteCapture: (fileUri: string) => void;
 };

@@ -1,0 +1,1 @@
+export { FramesScreen as default } from '@/components/frame/frames-screen';

@@ -1,0 +1,72 @@
+export const frame = {
+  title: 'Frames',
+  filter: {
+    all: 'All',
+    mascot: 'With Mokumo',
+    scenery: 'Scenery',
+  },
+  mascotFrameLabel: '{{name}}, with Mokumo',
+  empty: {
+    title: 'No frames yet',
+    message: 'New souvenir frames will appear here.',
+    action: 'Check again',
+  },
+  noMatch: {
+    title: 'No frames of this kind',
+    action: 'Show all frames',
+  },
+  permission: {
+    undetermined: {
+      title: 'Take a souvenir photo',
+      message: 'Kumoji needs the camera to put you in the frame. Photos stay on your phone unless you share them.',
+    },
+    denied: {
+      title: 'Camera access is off',
+      message: 'To take photos with a frame, allow Kumoji to use the camera in Settings.',
+    },
+  },
+  overlay: {
+    downloading: 'Downloading this frame…',
+    failed: 'Couldn’t download this frame. Check your connection and storage.',
+  },
+  camera: {
+    shutter: 'Take photo',
+    flash: 'Flash',
+    switchToFront: 'Switch to front camera',
+    switchToBack: 'Switch to rear camera',
+    timerOff: 'Timer: off',
+    timerOn: 'Timer: {{seconds}} seconds',
+    timerBadge: '{{seconds}}s',
+    cancelTimer: 'Cancel timer',
+    rotationHint: 'Turn your phone for a larger view',
+    captureFailed: 'Couldn’t take the photo. Try again.',
+    unavailableTitle: 'The camera didn’t start',
+    unavailableMessage: 'Close other apps that use it, or switch cameras.',
+  },
+  photo: {
+    title: 'Your photo',
+    imageLabel: 'Your photo with its frame',
+    retake: 'Retake',
+    save: 'Save',
+    saved: 'Saved',
+    savedMessage: 'Saved to your gallery',
+    openSettings: 'Settings',
+    saveDenied: 'Saving to your gallery isn’t allowed. You can share the photo instead.',
+    saveFailed: 'Couldn’t save, but your photo is still here. Check your storage and try again.',
+    shareFailed: 'Couldn’t share the photo. Try again.',
+    loadFailed: 'Couldn’t prepare the photo.',
+  },
+  discard: {
+    title: 'Discard this photo?',
+    message: 'It hasn’t been saved to your gallery.',
+    confirm: 'Discard',
+  },
+  luckyTitle: 'Lucky shot!',
+  fortune: {
+    luck: 'Mokumo sends good fortune your way.',
+    encounter: 'A happy encounter is just down the road.',
+    wish: 'The gods of Izumo have heard your wish.',
+    food: 'Something delicious will find you today.',
+    detour: 'A small detour leads to your best view.',
+  },
+};
