@@ -10,11 +10,13 @@ import { createDashboardRoutes } from './dashboard/routes.ts';
 import { eventType } from './events/event-type.ts';
 import { BYTES_PER_MEGABYTE } from './files/limits.ts';
 import { frameType } from './frames/frame-type.ts';
+import { createImportRoutes } from './imports/routes.ts';
 import { getStaffToken, requireSameOrigin, SESSION_COOKIE_NAME } from './session/middleware.ts';
 import { createSessionRoutes } from './session/routes.ts';
 import { createSpotRoutes } from './spots/routes.ts';
 import { spotType } from './spots/spot-type.ts';
 import { createStaffRoutes } from './staff/routes.ts';
+import { createTrackRoutes } from './tracks/routes.ts';
 import { createUploadRoutes } from './uploads/routes.ts';
 
 const MAX_JSON_BODY_BYTES = BYTES_PER_MEGABYTE;
@@ -35,6 +37,8 @@ export function createAdminRoutes(dependencies: Dependencies): Router {
 
   // These accept files and set their own body limits, so they precede the limit for JSON.
   router.route('/', createUploadRoutes(dependencies));
+  router.route('/', createImportRoutes(dependencies));
+  router.route('/', createTrackRoutes(dependencies));
 
   router.use(bodyLimit({ maxSize: MAX_JSON_BODY_BYTES }));
   router.route('/', createSessionRoutes(dependencies));

@@ -1,0 +1,77 @@
+import type { ContentFields, ContentItem } from '../content/content-type.ts';
+import { applyCells } from './apply-cells.ts';
+import { createMatchIndex } from './match-index.ts';
+import { ROW_MESSAGES } from './messages.ts';
+import type { Cells, Column, RowProblem, Sheet } from './sheet.ts';
+
+type StoredItem = ContentItem<ContentFields>;
+
+export type UpdatePlan = {
+  rowStatus: 'update';
+  item: StoredItem;
+  fields: ContentFields;
+  changedColumns: Column[];
+  /** The revision at which the row was exported, if it was. */
+  exportedRevision?: number;
+  problems: RowProblem[];
+};
+
+/** What applying the import would do with one row. */
+export type RowPlan =
+  | UpdatePlan
+  | { rowStatus: 'create'; item?: undefined; fields: ContentFields; problems: RowProblem[] }
+  | { rowStatus: 'unchanged' | 'error'; item?: StoredItem; problems: RowProblem[] };
+
+function planUpdate(sheet: Sheet, cells: Cells, item: StoredItem): RowPlan {
+  const { fields, problems } = applyCells(sheet, cells, item.fields);
+  if (!fields) return { rowStatus: 'error', item, problems };
+  const changedColumns = sheet.columns.filter((column) => column.format(fields) !== column.format(item.fields));
+  if (changedColumns.length === 0) return { rowStatus: 'unchanged', item, problems };
+  if (item.retiredAt) return { rowStatus: 'error', item, problems: [{ message: ROW_MESSAGES.retiredItem }] };
+  const exportedRevision = cells.id === item.id && cells.revision ? Number(cells.revision) : undefined;
+  return { rowStatus: 'update', item, fields, changedColumns, exportedRevision, problems };
+}
+
+/** A retired duplicate does not make a row ambiguous. Alone, it still matches, so that an import cannot bring it back. */
+function preferActiveItems(items: StoredItem[]): StoredItem[] {
+  const activeItems = items.filter((item) => item.retiredAt === null);
+  return activeItems.length > 0 ? activeItems : items;
+}
+
+/** Returns a function that plans the rows of one file in order. It remembers earlier rows to detect duplicates. */
+export function createRowPlanner(sheet: Sheet, items: StoredItem[]): (rowNumber: number, cells: Cells) => RowPlan {
+  const itemsById = new Map(items.map((item) => [item.id, item]));
+  const storedItems = createMatchIndex(sheet, items);
+  const createdRows = createMatchIndex<{ rowNumber: number; fields: ContentFields }>(sheet, []);
+  const rowNumbersByItemId = new Map<string, number>();
+
+  function planMatchedRow(rowNumber: number, cells: Cells, item: StoredItem): RowPlan {
+    const earlierRowNumber = rowNumbersByItemId.get(item.id);
+    if (earlierRowNumber)
+      return { rowStatus: 'error', problems: [{ message: ROW_MESSAGES.duplicateRow(earlierRowNumber) }] };
+    rowNumbersByItemId.set(item.id, rowNumber);
+    return planUpdate(sheet, cells, item);
+  }
+
+  function planNewRow(rowNumber: number, fields: ContentFields, problems: RowProblem[]): RowPlan {
+    const [earlierRow] = createdRows.findMatches(fields);
+    if (earlierRow)
+      return { rowStatus: 'error', problems: [{ message: ROW_MESSAGES.duplicateRow(earlierRow.rowNumber) }] };
+    createdRows.addEntry({ rowNumber, fields });
+    return { rowStatus: 'create', fields, problems };
+  }
+
+  return function planRow(rowNumber, fileCells) {
+    const cells = sheet.completeCells(fileCells);
+    // An unknown ID is no fault: the municipal formats have an ID column of their own.
+    const itemWithId = itemsById.get(cells.id ?? '');
+    if (itemWithId) return planMatchedRow(rowNumber, cells, itemWithId);
+
+    const { fields, problems } = applyCells(sheet, cells);
+    if (!fields) return { rowStatus: 'error', problems };
+    const matches = preferActiveItems(storedItems.findMatches(fields));
+    if (matches.length > 1)
+      return { rowStatus: 'error', problems: [{ message: ROW_MESSAGES.ambiguousMatch(matches.length) }] };
+    return matches[0] ? planMatchedRow(rowNumber, cells, matches[0]) : planNewRow(rowNumber, fields, problems);
+  };
+}

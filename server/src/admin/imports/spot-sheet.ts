@@ -1,0 +1,53 @@
+import { getDistanceMeters } from '../../common/geo.ts';
+import type { Genre } from '../../common/taxonomy.ts';
+import { createEmptyText } from '../content/field-schemas.ts';
+import type { SpotFields } from '../spots/schemas.ts';
+import { spotType } from '../spots/spot-type.ts';
+import { getComparisonKey } from '../spreadsheets/cell-text.ts';
+import type { StaffLanguage } from '../staff-language.ts';
+import { completeSpotCells, inferCity, SPOT_SOURCE_COLUMNS } from './municipal-columns.ts';
+import type { Cells, Sheet } from './sheet.ts';
+import { createSpotColumns } from './spot-columns.ts';
+
+const MATCH_RADIUS_METERS = 100;
+
+function createDefaultSpot(cells: Cells, genre: Genre): Partial<SpotFields> {
+  return {
+    name: createEmptyText(),
+    nameKana: '',
+    aliases: [],
+    genre,
+    city: inferCity(cells['addressText.ja'], cells.publisher),
+    addressText: createEmptyText(),
+    sights: createEmptyText(),
+    access: createEmptyText(),
+    photos: [],
+    photoCredits: [],
+    openingHours: [],
+    hoursNote: createEmptyText(),
+    feeText: createEmptyText(),
+    phone: '',
+    website: '',
+    news: [],
+    localPick: false,
+    published: false,
+  };
+}
+
+export function createSpotSheet(
+  language: StaffLanguage,
+  today: string,
+  defaultGenre: Genre = 'sight',
+): Sheet<SpotFields> {
+  return {
+    contentType: spotType,
+    japaneseNameKey: 'name.ja',
+    columns: createSpotColumns(language, today),
+    sourceColumns: SPOT_SOURCE_COLUMNS,
+    completeCells: completeSpotCells,
+    createDefaultFields: (cells) => createDefaultSpot(cells, defaultGenre),
+    getMatchKey: (spot) => `${spot.city}/${getComparisonKey(spot.name.ja)}`,
+    isMatch: (first, second) =>
+      getDistanceMeters([first.lng, first.lat], [second.lng, second.lat]) <= MATCH_RADIUS_METERS,
+  };
+}
