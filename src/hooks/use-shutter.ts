@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { CameraHandle } from '@/device/camera';
 import { useDevice } from '@/device/device-context';
-import { useCountdown } from '@/hooks/use-countdown';
+import { useSelfTimer } from '@/hooks/use-self-timer';
 import { useShowToast } from '@/hooks/use-toast';
 import { capturePhoto } from '@/services/photo-capture';
 
@@ -26,7 +26,7 @@ export function useShutter({ cameraRef, isEnabled, timerSeconds, onCapture }: Sh
   const { files, haptics } = useDevice();
   const showToast = useShowToast();
   const [isCapturing, setIsCapturing] = useState(false);
-  const { remainingSeconds, startCountdown, cancelCountdown } = useCountdown(isEnabled, () => setIsCapturing(true));
+  const { remainingSeconds, startTimer, cancelTimer } = useSelfTimer(isEnabled, () => setIsCapturing(true));
 
   const runCapture = useEffectEvent(async (signal: AbortSignal) => {
     if (!cameraRef.current) return;
@@ -53,8 +53,8 @@ export function useShutter({ cameraRef, isEnabled, timerSeconds, onCapture }: Sh
 
   function pressShutter(): void {
     haptics.playSelection();
-    if (remainingSeconds !== null) cancelCountdown();
-    else if (timerSeconds > 0) startCountdown(timerSeconds);
+    if (remainingSeconds !== null) cancelTimer();
+    else if (timerSeconds > 0) startTimer(timerSeconds);
     else setIsCapturing(true);
   }
 
