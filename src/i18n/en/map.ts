@@ -1,0 +1,7 @@
+export const map = {
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+  locate: 'Show my location',
+  cluster: '{{pinCount}} spots. Zoom in',
+  attribution: 'Simplified map · © OpenStreetMap',
+};
