@@ -1,0 +1,9 @@
+import { router } from 'expo-router';
+
+export function openCourseDetail(courseId: string): void {
+  router.push({ pathname: '/courses/[courseId]', params: { courseId } });
+}
+
+export function openCourseWalk(courseId: string): void {
+  router.navigate({ pathname: '/courses/[courseId]/walk', params: { courseId } });
+}
