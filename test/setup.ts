@@ -6,6 +6,7 @@ jest.mock('react-native-nitro-modules', () => ({}));
 jest.mock('@lodev09/react-native-true-sheet', () =>
   jest.requireActual<object>('@lodev09/react-native-true-sheet/mock'),
 );
+jest.mock('expo-crypto', () => ({ randomUUID: () => crypto.randomUUID() }));
 jest.mock('lottie-react-native', () => 'LottieView');
 
 failOnConsole();

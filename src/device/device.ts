@@ -1,0 +1,40 @@
+import type { AppearanceCapability } from '@/device/appearance';
+import type { CameraCapability } from '@/device/camera';
+import type { DeviceOrientationCapability } from '@/device/device-orientation';
+import type { DialogsCapability } from '@/device/dialogs';
+import type { FilesCapability } from '@/device/files';
+import type { GalleryCapability } from '@/device/gallery';
+import type { HapticsCapability } from '@/device/haptics';
+import type { LinksCapability } from '@/device/links';
+import type { LocaleCapability } from '@/device/locale';
+import type { LocationCapability } from '@/device/location';
+import type { MapsCapability } from '@/device/maps';
+import type { NetworkCapability } from '@/device/network';
+import type { RandomCapability } from '@/device/random';
+import type { SecureStorageCapability } from '@/device/secure-storage';
+import type { SharingCapability } from '@/device/sharing';
+import type { SocialAuthCapability } from '@/device/social-auth';
+import type { StorageCapability } from '@/device/storage';
+import type { ViewCaptureCapability } from '@/device/view-capture';
+
+/** Everything that the app needs from the phone. An entry point supplies it to `AppRoot`. */
+export type Device = {
+  appearance: AppearanceCapability;
+  camera: CameraCapability;
+  deviceOrientation: DeviceOrientationCapability;
+  dialogs: DialogsCapability;
+  files: FilesCapability;
+  gallery: GalleryCapability;
+  haptics: HapticsCapability;
+  links: LinksCapability;
+  locale: LocaleCapability;
+  location: LocationCapability;
+  maps: MapsCapability;
+  network: NetworkCapability;
+  random: RandomCapability;
+  secureStorage: SecureStorageCapability;
+  sharing: SharingCapability;
+  socialAuth: SocialAuthCapability;
+  storage: StorageCapability;
+  viewCapture: ViewCaptureCapability;
+};

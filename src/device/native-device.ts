@@ -1,0 +1,40 @@
+import type { Device } from '@/device/device';
+import { nativeAppearance } from '@/device/appearance';
+import { nativeCamera } from '@/device/camera';
+import { nativeDeviceOrientation } from '@/device/device-orientation';
+import { nativeDialogs } from '@/device/dialogs';
+import { nativeFiles } from '@/device/files';
+import { nativeGallery } from '@/device/gallery';
+import { nativeHaptics } from '@/device/haptics';
+import { nativeLinks } from '@/device/links';
+import { nativeLocale } from '@/device/locale';
+import { nativeLocation } from '@/device/location';
+import { nativeMaps } from '@/device/maps';
+import { nativeNetwork } from '@/device/network';
+import { nativeRandom } from '@/device/random';
+import { nativeSecureStorage } from '@/device/secure-storage';
+import { nativeSharing } from '@/device/sharing';
+import { nativeSocialAuth } from '@/device/social-auth';
+import { nativeStorage } from '@/device/storage';
+import { nativeViewCapture } from '@/device/view-capture';
+
+export const nativeDevice: Device = {
+  appearance: nativeAppearance,
+  camera: nativeCamera,
+  deviceOrientation: nativeDeviceOrientation,
+  dialogs: nativeDialogs,
+  files: nativeFiles,
+  gallery: nativeGallery,
+  haptics: nativeHaptics,
+  links: nativeLinks,
+  locale: nativeLocale,
+  location: nativeLocation,
+  maps: nativeMaps,
+  network: nativeNetwork,
+  random: nativeRandom,
+  secureStorage: nativeSecureStorage,
+  sharing: nativeSharing,
+  socialAuth: nativeSocialAuth,
+  storage: nativeStorage,
+  viewCapture: nativeViewCapture,
+};

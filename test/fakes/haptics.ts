@@ -1,0 +1,3 @@
+export function createFakeHaptics() {
+  return { playSelection: jest.fn<void, []>(), playSuccess: jest.fn<void, []>() };
+}

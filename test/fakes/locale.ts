@@ -1,0 +1,3 @@
+export function createFakeLocale() {
+  return { getLanguageTags: jest.fn(() => ['en-US']) };
+}

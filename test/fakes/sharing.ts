@@ -1,0 +1,3 @@
+export function createFakeSharing() {
+  return { shareLink: jest.fn(() => Promise.resolve()), shareImage: jest.fn(() => Promise.resolve()) };
+}
