@@ -1,0 +1,3 @@
+import type { Catalog } from '@/i18n/en';
+
+export const ar: Catalog['ar'] = {};
