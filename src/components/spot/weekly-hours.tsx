@@ -1,0 +1,34 @@
+import { XStack } from '@tamagui/stacks';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Text } from '@/components/ui/text';
+import { useJapanDate } from '@/hooks/use-japan-date';
+import { useLanguage } from '@/hooks/use-language';
+import { formatDate } from '@/lib/format';
+import { addDays, getWeekday } from '@/lib/japan-date';
+import { DAYS_OF_WEEK, formatTimeRange, getTimeRanges } from '@/lib/opening-hours';
+import type { OpeningRule } from '@/services/api-types';
+
+/** The hours of the seven days from today, so that a change of season within them shows. */
+export function WeeklyHours({ rules }: { rules: readonly OpeningRule[] }): ReactElement[] {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const today = useJapanDate();
+
+  return DAYS_OF_WEEK.map((dayOffset) => {
+    const date = addDays(today, dayOffset);
+    const timeRanges = getTimeRanges(rules, date, getWeekday(date));
+    const weight = dayOffset === 0 ? 'bold' : 'regular';
+    return (
+      <XStack key={date} gap={8}>
+        <Text weight={weight} flex={1}>
+          {formatDate(date, 'weekday', language)}
+        </Text>
+        <Text weight={weight} flex={4}>
+          {timeRanges.map(formatTimeRange).join(', ') || t('spot.hours.closed')}
+        </Text>
+      </XStack>
+    );
+  });
+}
