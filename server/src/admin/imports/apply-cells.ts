@@ -5,7 +5,7 @@ import { normalizeCellText } from '../spreadsheets/cell-text.ts';
 import type { StaffText } from '../staff-language.ts';
 import { hasLostCharacters } from './cells/lost-characters.ts';
 import { ROW_MESSAGES } from './messages.ts';
-import type { Cells, Column, RowProblem, Sheet } from './sheet.ts';
+import type { Cells, Column, RowProblem, SpreadsheetLayout } from './layout.ts';
 
 /** `fields` is absent if the row is invalid; otherwise `problems` names the cells that were skipped. */
 type CellsResult = { fields?: ContentFields; problems: RowProblem[] };
@@ -23,15 +23,15 @@ function applyCell(draft: object, column: Column, text: string, storedFields?: C
 }
 
 /** Applies cells to storedFields, or to a new item, and validates the result as the editor's form would. */
-export function applyCells(sheet: Sheet, cells: Cells, storedFields?: ContentFields): CellsResult {
-  const draft = storedFields ? structuredClone(storedFields) : sheet.createDefaultFields(cells);
-  const problems = sheet.columns.flatMap((column) => {
+export function applyCells(layout: SpreadsheetLayout, cells: Cells, storedFields?: ContentFields): CellsResult {
+  const draft = storedFields ? structuredClone(storedFields) : layout.createDefaultFields(cells);
+  const problems = layout.columns.flatMap((column) => {
     const message = applyCell(draft, column, cells[column.key] ?? '', storedFields);
     return message ? { columnKey: column.key, message, isBlocking: column.isRequired } : [];
   });
   if (problems.some((problem) => problem.isBlocking)) return { problems };
 
-  const { data: fields, error } = sheet.contentType.fieldsSchema.safeParse(draft);
+  const { data: fields, error } = layout.contentType.fieldsSchema.safeParse(draft);
   const fieldErrors = error ? Object.entries(getFieldErrors(error)) : [];
   return { fields, problems: [...fieldErrors.map(([columnKey, message]) => ({ columnKey, message })), ...problems] };
 }

@@ -3,11 +3,12 @@ import { createValidationError } from '../../http/api-error.ts';
 import { MAX_HEADER_ROW_COUNT, MAX_ROW_COUNT } from '../files/limits.ts';
 import { getColumnLetter, getComparisonKey } from '../spreadsheets/cell-text.ts';
 import { createEmptySpreadsheetError, createTooManyRowsError } from '../spreadsheets/errors.ts';
-import type { SheetRow } from '../spreadsheets/read-spreadsheet.ts';
+import type { Worksheet, WorksheetRow } from '../spreadsheets/read-spreadsheet.ts';
 import type { FileColumn } from './schemas.ts';
-import type { Cells, ColumnHeading } from './sheet.ts';
+import type { Cells, ColumnHeading } from './layout.ts';
 
-export type MappedFile = { columns: FileColumn[]; dataRows: SheetRow[] };
+/** `worksheetName` is null unless the file has several worksheets. */
+export type MappedFile = { worksheetName: string | null; columns: FileColumn[]; dataRows: WorksheetRow[] };
 
 function indexKeysByTitle(headings: ColumnHeading[]): Map<string, string> {
   return new Map(
@@ -23,12 +24,16 @@ function recognizeTitles(titles: string[], keysByTitle: Map<string, string>): st
   return keys.map((key, index) => (keys.indexOf(key) === index ? key : ''));
 }
 
-/** The header is the leading row with the most known titles or, failing that, the first with the most filled cells. */
-function findHeaderRow(rows: SheetRow[], keysByTitle: Map<string, string>): SheetRow | undefined {
-  const leadingRows = rows.slice(0, MAX_HEADER_ROW_COUNT);
-  const countKnownTitles = (row: SheetRow): number => recognizeTitles(row.cells, keysByTitle).filter(Boolean).length;
-  const titledRows = leadingRows.filter((row) => countKnownTitles(row) > 1);
-  return maxBy(titledRows, countKnownTitles) ?? maxBy(leadingRows, (row) => row.cells.filter(Boolean).length);
+/** Returns the leading row with the most known titles. A single one may be the title of the worksheet, or data. */
+function findKnownHeader({ rows }: Worksheet, keysByTitle: Map<string, string>): WorksheetRow | undefined {
+  const countKnownTitles = (row: WorksheetRow): number =>
+    recognizeTitles(row.cells, keysByTitle).filter(Boolean).length;
+  const titledRows = rows.slice(0, MAX_HEADER_ROW_COUNT).filter((row) => countKnownTitles(row) > 1);
+  return maxBy(titledRows, countKnownTitles);
+}
+
+function findFullestLeadingRow({ rows }: Worksheet): WorksheetRow | undefined {
+  return maxBy(rows.slice(0, MAX_HEADER_ROW_COUNT), (row) => row.cells.filter(Boolean).length);
 }
 
 function assertColumnKeys(columnKeys: string[], headings: ColumnHeading[]): void {
@@ -41,12 +46,18 @@ function assertColumnKeys(columnKeys: string[], headings: ColumnHeading[]): void
   }
 }
 
-/** Finds the header among rows and gives each column the key from columnKeys or, without those, from its title. */
-export function mapColumns(rows: SheetRow[], headings: ColumnHeading[], columnKeys?: string[]): MappedFile {
+/**
+ * Selects the first worksheet with known titles, or else the longest, and gives each of its columns the key from
+ * columnKeys or, without those, from its title.
+ */
+export function mapColumns(worksheets: Worksheet[], headings: ColumnHeading[], columnKeys?: string[]): MappedFile {
   const keysByTitle = indexKeysByTitle(headings);
-  const header = findHeaderRow(rows, keysByTitle);
-  if (!header || header === rows.at(-1)) throw createEmptySpreadsheetError();
-  const dataRows = rows.slice(rows.indexOf(header) + 1);
+  const worksheet =
+    worksheets.find((candidate) => findKnownHeader(candidate, keysByTitle)) ??
+    maxBy(worksheets, ({ rows }) => rows.length);
+  const header = worksheet && (findKnownHeader(worksheet, keysByTitle) ?? findFullestLeadingRow(worksheet));
+  if (!header || header === worksheet.rows.at(-1)) throw createEmptySpreadsheetError();
+  const dataRows = worksheet.rows.filter((row) => row.rowNumber > header.rowNumber);
   if (dataRows.length > MAX_ROW_COUNT) throw createTooManyRowsError();
 
   const keys = columnKeys ?? recognizeTitles(header.cells, keysByTitle);
@@ -57,9 +68,9 @@ export function mapColumns(rows: SheetRow[], headings: ColumnHeading[], columnKe
     sampleText: dataRows.find((row) => row.cells[index])?.cells[index] ?? '',
     key: keys[index] ?? '',
   }));
-  return { columns, dataRows };
+  return { worksheetName: worksheets.length > 1 ? worksheet.name : null, columns, dataRows };
 }
 
-export function getCells(row: SheetRow, columns: FileColumn[]): Cells {
+export function getCells(row: WorksheetRow, columns: FileColumn[]): Cells {
   return Object.fromEntries(columns.flatMap(({ key }, index) => (key ? [[key, row.cells[index] ?? '']] : [])));
 }

@@ -3,7 +3,7 @@ import { LANGUAGES, type City, type Language } from '../../common/taxonomy.ts';
 import type { StaffLanguage, StaffText } from '../staff-language.ts';
 import { CITY_TERMS, parseCity } from './cells/terms.ts';
 import { FORMAT_HINTS, ROW_MESSAGES } from './messages.ts';
-import type { Column, ColumnHeading } from './sheet.ts';
+import type { Column, ColumnHeading } from './layout.ts';
 
 const LANGUAGE_NAMES: Record<Language, StaffText> = {
   ja: { ja: '日本語', en: 'Japanese' },

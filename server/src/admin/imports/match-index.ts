@@ -1,5 +1,5 @@
 import type { ContentFields } from '../content/content-type.ts';
-import type { Sheet } from './sheet.ts';
+import type { SpreadsheetLayout } from './layout.ts';
 
 export type MatchIndex<Entry> = {
   addEntry: (entry: Entry) => void;
@@ -7,23 +7,23 @@ export type MatchIndex<Entry> = {
   findMatches: (fields: ContentFields) => Entry[];
 };
 
-/** Groups entries by the match key of sheet, so that a row is compared only with its namesakes. */
+/** Groups entries by the match key of layout, so that a row is compared only with its namesakes. */
 export function createMatchIndex<Entry extends { fields: ContentFields }>(
-  sheet: Sheet,
+  layout: SpreadsheetLayout,
   entries: Entry[],
 ): MatchIndex<Entry> {
   const entriesByKey = new Map<string, Entry[]>();
 
   function addEntry(entry: Entry): void {
-    const key = sheet.getMatchKey(entry.fields);
+    const key = layout.getMatchKey(entry.fields);
     const group = entriesByKey.get(key) ?? [];
     group.push(entry);
     entriesByKey.set(key, group);
   }
 
   function findMatches(fields: ContentFields): Entry[] {
-    const group = entriesByKey.get(sheet.getMatchKey(fields)) ?? [];
-    return group.filter((entry) => sheet.isMatch(entry.fields, fields));
+    const group = entriesByKey.get(layout.getMatchKey(fields)) ?? [];
+    return group.filter((entry) => layout.isMatch(entry.fields, fields));
   }
 
   entries.forEach(addEntry);

@@ -49,8 +49,8 @@ export const FORMAT_HINTS = {
   },
   degrees: { ja: '「35.47514」のような小数で入力してください。', en: 'Enter decimal degrees, such as 35.47514.' },
   city: {
-    ja: '対象地域（出雲市・松江市・安来市・米子市・境港市）の範囲外です。',
-    en: 'It is outside the region: Izumo, Matsue, Yasugi, Yonago and Sakaiminato.',
+    ja: '対象地域の範囲外です。出雲市・松江市・安来市・米子市・境港市のいずれかを入力してください。',
+    en: 'It is outside the region. Enter Izumo, Matsue, Yasugi, Yonago or Sakaiminato.',
   },
   choice: (labels: StaffText[]): StaffText => ({
     ja: `次のいずれかを入力してください：${labels.map((label) => label.ja).join('、')}`,

@@ -1,25 +1,32 @@
 // The columns of both generations of the national open-data formats 観光施設一覧 and イベント一覧 that need conversion.
 import type { City } from '../../common/taxonomy.ts';
+import { websiteSchema } from '../spots/schemas.ts';
 import { foldText } from '../spreadsheets/cell-text.ts';
 import { parseOpeningHours } from './cells/hours-cell.ts';
 import { parseCity } from './cells/terms.ts';
-import type { Cells, ColumnHeading } from './sheet.ts';
+import type { Cells, ColumnHeading } from './layout.ts';
 
 export const ADDRESS_TITLES = ['所在地', '所在地_連結表記'];
 
-export const PUBLISHER_COLUMN: ColumnHeading = {
-  key: 'publisher',
-  title: { ja: '市区町村名', en: 'Municipality' },
-  aliases: ['地方公共団体名'],
-};
+const COMMON_SOURCE_COLUMNS: ColumnHeading[] = [
+  { key: 'publisher', title: { ja: '市区町村名', en: 'Municipality' }, aliases: ['地方公共団体名'] },
+  { key: 'startTime', title: { ja: '開始時間', en: 'Start time' } },
+  { key: 'endTime', title: { ja: '終了時間', en: 'End time' } },
+];
 
 export const SPOT_SOURCE_COLUMNS: ColumnHeading[] = [
-  PUBLISHER_COLUMN,
-  { key: 'building', title: { ja: '方書', en: 'Building' }, aliases: ['建物名', '建物名等(方書)'] },
+  ...COMMON_SOURCE_COLUMNS,
   { key: 'openWeekdays', title: { ja: '利用可能曜日', en: 'Open days' }, aliases: ['営業日'] },
-  { key: 'openingTime', title: { ja: '開始時間', en: 'Opening time' } },
-  { key: 'closingTime', title: { ja: '終了時間', en: 'Closing time' } },
+  { key: 'building', title: { ja: '方書', en: 'Building' }, aliases: ['建物名', '建物名等(方書)'] },
   { key: 'baseFee', title: { ja: '料金（基本）', en: 'Base fee' } },
+];
+
+export const EVENT_SOURCE_COLUMNS: ColumnHeading[] = [
+  ...COMMON_SOURCE_COLUMNS,
+  { key: 'address', title: { ja: '住所', en: 'Address' }, aliases: ADDRESS_TITLES },
+  { key: 'venueName', title: { ja: '場所名称', en: 'Venue name' }, aliases: ['会場', '場所', '開催場所', 'Venue'] },
+  { key: 'organizer', title: { ja: '主催者', en: 'Organizer' }, aliases: ['主催'] },
+  { key: 'url', title: { ja: 'URL', en: 'URL' } },
 ];
 
 /** Returns the city of a row that has no city cell. The publisher comes last, since a city may list its neighbours' spots. */
@@ -31,23 +38,33 @@ function joinTexts(texts: (string | undefined)[], separator: string): string {
   return texts.filter(Boolean).join(separator);
 }
 
+function formatTimes({ startTime = '', endTime = '' }: Cells): string {
+  return startTime || endTime ? `${startTime}～${endTime}` : '';
+}
+
+/** Returns the source note of a new event, which keeps the details that have no field of their own. */
+export function formatEventNote(cells: Cells): string {
+  const details = { 会場: cells.venueName, 時間: formatTimes(cells), 主催: cells.organizer };
+  const lines = Object.entries(details).map(([label, text]) => text && `${label}：${text}`);
+  return joinTexts([...lines, websiteSchema.safeParse(cells.url).data], '\n');
+}
+
 /**
  * Weekdays and both times become opening hours, unless the note gives other times for some days or seasons. Anything
  * less certain stays text in the note, because the app would show a guess as "Open".
  */
 function getHoursCells(cells: Cells): Cells {
-  const { openWeekdays, openingTime, closingTime, 'hoursNote.ja': note = '' } = cells;
-  const timesText = openingTime || closingTime ? `${openingTime ?? ''}～${closingTime ?? ''}` : '';
-  const hoursText = joinTexts([openWeekdays, timesText], ' ');
+  const { openWeekdays, startTime, endTime, 'hoursNote.ja': note = '' } = cells;
+  const hoursText = joinTexts([openWeekdays, formatTimes(cells)], ' ');
   if (cells.openingHours || !hoursText) return {};
   const hasOtherTimes = /\d(時|分|時半|:\d\d)\s*(~|-|から)/.test(foldText(note));
-  const isUnambiguous = !hasOtherTimes && openingTime !== closingTime && parseOpeningHours(hoursText) !== undefined;
+  const isUnambiguous = !hasOtherTimes && startTime !== endTime && parseOpeningHours(hoursText) !== undefined;
   return isUnambiguous ? { openingHours: hoursText } : { 'hoursNote.ja': joinTexts([hoursText, note], '\n') };
 }
 
 function formatBaseFee(text = ''): string {
-  const digits = foldText(text).replace(/[,¥\\円]/g, '');
-  if (!/^\d+$/.test(digits)) return text;
+  const digits = foldText(text).replace(/[\s,¥\\円]/g, '');
+  if (!/^\d+(\.0)?$/.test(digits)) return text;
   return Number(digits) === 0 ? '無料' : `${Number(digits).toLocaleString('ja')}円`;
 }
 

@@ -2,7 +2,7 @@ import type { ContentFields } from '../content/content-type.ts';
 import type { ContentVersion } from '../content/history.ts';
 import { ROW_MESSAGES } from './messages.ts';
 import type { RowPlan, UpdatePlan } from './row-planner.ts';
-import type { Column } from './sheet.ts';
+import type { Column } from './layout.ts';
 
 type Version = ContentVersion<ContentFields>;
 

@@ -6,10 +6,10 @@ import { createRouter, type Router } from '../../http/router.ts';
 import { limitImportBody, readImportedFile } from '../files/imported-file.ts';
 import { ADMIN_BODY_ERROR_STATUSES, ADMIN_ERROR_STATUSES, ADMIN_SECURITY, FILE_BODY } from '../openapi.ts';
 import { getStaffLanguage } from '../staff-language.ts';
-import { exportQuerySchema, importQuerySchema, importReportSchema, sheetParamsSchema } from './schemas.ts';
+import { exportQuerySchema, importQuerySchema, importReportSchema, spreadsheetParamsSchema } from './schemas.ts';
 import { exportSpreadsheet, importSpreadsheet } from './service.ts';
 
-const MEDIA_TYPES = { csv: 'text/csv', xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet' };
+const MEDIA_TYPES = { csv: 'text/csv', xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.layout' };
 const FILE_CONTENT = { schema: z.string().openapi({ format: 'binary' }) };
 
 const importRoute = createRoute({
@@ -19,7 +19,7 @@ const importRoute = createRoute({
   description: 'Imports a CSV or XLSX file in one transaction. New items are drafts.',
   security: ADMIN_SECURITY,
   middleware: limitImportBody,
-  request: { params: sheetParamsSchema, query: importQuerySchema, body: FILE_BODY },
+  request: { params: spreadsheetParamsSchema, query: importQuerySchema, body: FILE_BODY },
   responses: {
     200: describeJsonResponse(importReportSchema, 'The outcome of each row.'),
     ...describeErrors(...ADMIN_BODY_ERROR_STATUSES),
@@ -31,7 +31,7 @@ const exportRoute = createRoute({
   method: 'get',
   path: '/exports/{collection}',
   security: ADMIN_SECURITY,
-  request: { params: sheetParamsSchema, query: exportQuerySchema },
+  request: { params: spreadsheetParamsSchema, query: exportQuerySchema },
   responses: {
     200: {
       description: 'All items that are not retired. Titles and labels follow Accept-Language.',

@@ -2,7 +2,7 @@ import type { ContentFields, ContentItem } from '../content/content-type.ts';
 import { applyCells } from './apply-cells.ts';
 import { createMatchIndex } from './match-index.ts';
 import { ROW_MESSAGES } from './messages.ts';
-import type { Cells, Column, RowProblem, Sheet } from './sheet.ts';
+import type { Cells, Column, RowProblem, SpreadsheetLayout } from './layout.ts';
 
 type StoredItem = ContentItem<ContentFields>;
 
@@ -22,10 +22,10 @@ export type RowPlan =
   | { rowStatus: 'create'; item?: undefined; fields: ContentFields; problems: RowProblem[] }
   | { rowStatus: 'unchanged' | 'error'; item?: StoredItem; problems: RowProblem[] };
 
-function planUpdate(sheet: Sheet, cells: Cells, item: StoredItem): RowPlan {
-  const { fields, problems } = applyCells(sheet, cells, item.fields);
+function planUpdate(layout: SpreadsheetLayout, cells: Cells, item: StoredItem): RowPlan {
+  const { fields, problems } = applyCells(layout, cells, item.fields);
   if (!fields) return { rowStatus: 'error', item, problems };
-  const changedColumns = sheet.columns.filter((column) => column.format(fields) !== column.format(item.fields));
+  const changedColumns = layout.columns.filter((column) => column.format(fields) !== column.format(item.fields));
   if (changedColumns.length === 0) return { rowStatus: 'unchanged', item, problems };
   if (item.retiredAt) return { rowStatus: 'error', item, problems: [{ message: ROW_MESSAGES.retiredItem }] };
   const exportedRevision = cells.id === item.id && cells.revision ? Number(cells.revision) : undefined;
@@ -39,10 +39,13 @@ function preferActiveItems(items: StoredItem[]): StoredItem[] {
 }
 
 /** Returns a function that plans the rows of one file in order. It remembers earlier rows to detect duplicates. */
-export function createRowPlanner(sheet: Sheet, items: StoredItem[]): (rowNumber: number, cells: Cells) => RowPlan {
+export function createRowPlanner(
+  layout: SpreadsheetLayout,
+  items: StoredItem[],
+): (rowNumber: number, cells: Cells) => RowPlan {
   const itemsById = new Map(items.map((item) => [item.id, item]));
-  const storedItems = createMatchIndex(sheet, items);
-  const createdRows = createMatchIndex<{ rowNumber: number; fields: ContentFields }>(sheet, []);
+  const storedItems = createMatchIndex(layout, items);
+  const createdRows = createMatchIndex<{ rowNumber: number; fields: ContentFields }>(layout, []);
   const rowNumbersByItemId = new Map<string, number>();
 
   function planMatchedRow(rowNumber: number, cells: Cells, item: StoredItem): RowPlan {
@@ -50,7 +53,7 @@ export function createRowPlanner(sheet: Sheet, items: StoredItem[]): (rowNumber:
     if (earlierRowNumber)
       return { rowStatus: 'error', problems: [{ message: ROW_MESSAGES.duplicateRow(earlierRowNumber) }] };
     rowNumbersByItemId.set(item.id, rowNumber);
-    return planUpdate(sheet, cells, item);
+    return planUpdate(layout, cells, item);
   }
 
   function planNewRow(rowNumber: number, fields: ContentFields, problems: RowProblem[]): RowPlan {
@@ -62,12 +65,12 @@ export function createRowPlanner(sheet: Sheet, items: StoredItem[]): (rowNumber:
   }
 
   return function planRow(rowNumber, fileCells) {
-    const cells = sheet.completeCells(fileCells);
+    const cells = layout.completeCells(fileCells);
     // An unknown ID is no fault: the municipal formats have an ID column of their own.
     const itemWithId = itemsById.get(cells.id ?? '');
     if (itemWithId) return planMatchedRow(rowNumber, cells, itemWithId);
 
-    const { fields, problems } = applyCells(sheet, cells);
+    const { fields, problems } = applyCells(layout, cells);
     if (!fields) return { rowStatus: 'error', problems };
     const matches = preferActiveItems(storedItems.findMatches(fields));
     if (matches.length > 1)

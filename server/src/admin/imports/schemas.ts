@@ -1,7 +1,7 @@
 import { z } from '@hono/zod-openapi';
 import { contentIdSchema, genreSchema } from '../../common/schemas.ts';
 
-export const sheetParamsSchema = z.object({ collection: z.enum(['spots', 'events']) });
+export const spreadsheetParamsSchema = z.object({ collection: z.enum(['spots', 'events']) });
 
 export const importQuerySchema = z.object({
   dryRun: z.enum(['true', 'false']).default('false').openapi({ description: '`true` previews and stores nothing.' }),
@@ -43,12 +43,13 @@ const fileColumnSchema = z
 export const importReportSchema = z
   .object({
     rows: z.array(importRowSchema),
+    worksheetName: z.string().nullable().openapi({ description: 'The one that was read, if the file has several.' }),
     columns: z.array(fileColumnSchema),
     columnOptions: z.array(z.object({ key: z.string(), title: z.string() })),
   })
   .openapi('ImportReport');
 
-export type SheetCollection = z.infer<typeof sheetParamsSchema>['collection'];
+export type SpreadsheetCollection = z.infer<typeof spreadsheetParamsSchema>['collection'];
 export type ImportRow = z.infer<typeof importRowSchema>;
 export type FileColumn = z.infer<typeof fileColumnSchema>;
 export type ImportReport = z.infer<typeof importReportSchema>;

@@ -10,27 +10,27 @@ import { listSpotOptions } from '../spots/service.ts';
 import type { SpreadsheetContent } from '../spreadsheets/write-spreadsheet.ts';
 import type { StaffLanguage } from '../staff-language.ts';
 import { mapColumns } from './column-mapping.ts';
-import { createEventSheet } from './event-sheet.ts';
+import { createEventLayout } from './event-layout.ts';
 import { planImport } from './plan-import.ts';
 import { createReport } from './report.ts';
 import type { RowPlan } from './row-planner.ts';
-import type { ImportReport, SheetCollection } from './schemas.ts';
-import { getHeadings, IDENTITY_COLUMNS, type Sheet } from './sheet.ts';
-import { createSpotSheet } from './spot-sheet.ts';
+import type { ImportReport, SpreadsheetCollection } from './schemas.ts';
+import { getHeadings, IDENTITY_COLUMNS, type SpreadsheetLayout } from './layout.ts';
+import { createSpotLayout } from './spot-layout.ts';
 
 const DEFAULT_COLUMN_WIDTH = 16;
 
-type SheetOptions = { collection: SheetCollection; language: StaffLanguage; defaultGenre?: Genre };
-type ImportOptions = SheetOptions & { bytes: Uint8Array; isDryRun: boolean; columnKeys?: string[] };
-type ExportOptions = SheetOptions & Pick<SpreadsheetContent, 'format'>;
+type LayoutOptions = { collection: SpreadsheetCollection; language: StaffLanguage; defaultGenre?: Genre };
+type ImportOptions = LayoutOptions & { bytes: Uint8Array; isDryRun: boolean; columnKeys?: string[] };
+type ExportOptions = LayoutOptions & Pick<SpreadsheetContent, 'format'>;
 
-async function createSheet(
+async function createLayout(
   { database, clock }: Pick<Dependencies, 'database' | 'clock'>,
-  { collection, language, defaultGenre }: SheetOptions,
-): Promise<Sheet> {
+  { collection, language, defaultGenre }: LayoutOptions,
+): Promise<SpreadsheetLayout> {
   return collection === 'spots'
-    ? createSpotSheet(language, getJapanDate(clock.now()), defaultGenre)
-    : createEventSheet(language, await listSpotOptions(database));
+    ? createSpotLayout(language, getJapanDate(clock.now()), defaultGenre)
+    : createEventLayout(language, await listSpotOptions(database));
 }
 
 function toItemChange(plan: RowPlan): ItemChange<ContentFields> | undefined {
@@ -40,19 +40,19 @@ function toItemChange(plan: RowPlan): ItemChange<ContentFields> | undefined {
 
 /** Previews or applies a spreadsheet. Applying plans again inside its transaction, so no edit can come between. */
 export async function importSpreadsheet(context: EditorContext, options: ImportOptions): Promise<ImportReport> {
-  const fileRows = await runFileTask('readSpreadsheet', options.bytes);
-  const sheet = await createSheet(context, options);
-  const headings = getHeadings(sheet);
-  const file = mapColumns(fileRows, headings, options.columnKeys);
-  const reportContext = { headings, columns: file.columns, language: options.language };
-  if (options.isDryRun) return createReport(await planImport(context.database, sheet, file), reportContext);
+  const worksheets = await runFileTask('readSpreadsheet', options.bytes);
+  const layout = await createLayout(context, options);
+  const headings = getHeadings(layout);
+  const file = mapColumns(worksheets, headings, options.columnKeys);
+  const reportContext = { headings, file, language: options.language };
+  if (options.isDryRun) return createReport(await planImport(context.database, layout, file), reportContext);
 
   return runEdit(context, 'import', async (edit) => {
-    const rows = await planImport(edit.transaction, sheet, file);
+    const rows = await planImport(edit.transaction, layout, file);
     const changes = rows.map((row) => toItemChange(row.plan));
     await saveChanges(
       edit,
-      sheet.contentType,
+      layout.contentType,
       changes.filter((change) => change !== undefined),
     );
     const savedRows = rows.map((row, index) => ({ ...row, savedId: changes[index]?.id }));
@@ -63,7 +63,7 @@ export async function importSpreadsheet(context: EditorContext, options: ImportO
 /** Returns a file of all items that are not retired, which imports as unchanged. */
 export async function exportSpreadsheet(dependencies: Dependencies, options: ExportOptions): Promise<Uint8Array> {
   const { language, format } = options;
-  const { contentType, columns } = await createSheet(dependencies, options);
+  const { contentType, columns } = await createLayout(dependencies, options);
   const items = await findItems(dependencies.database, contentType, isNull(contentType.table.retiredAt));
   return runFileTask('writeSpreadsheet', {
     format,

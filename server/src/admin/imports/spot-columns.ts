@@ -10,7 +10,7 @@ import { BOOLEAN_TERMS, GENRE_TERMS, parseBoolean, parseGenre } from './cells/te
 import { createCityColumn, createTextColumns, REQUIRED_OPTIONS, TEXT_COLUMN_WIDTH } from './columns.ts';
 import { FORMAT_HINTS } from './messages.ts';
 import { ADDRESS_TITLES } from './municipal-columns.ts';
-import type { Column } from './sheet.ts';
+import type { Column } from './layout.ts';
 
 /** Accepts a decimal comma, which in degrees cannot be a thousands separator. */
 function parseDegrees(text: string): number | undefined {

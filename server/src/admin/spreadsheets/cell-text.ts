@@ -6,12 +6,17 @@ export function getColumnLetter(columnIndex: number): string {
   return prefix + String.fromCharCode('A'.charCodeAt(0) + (columnIndex % ALPHABET_LENGTH));
 }
 
+// Applying NFC to the whole text would also replace variant kanji, such as U+FA19 in the names of shrines.
+function composeMarks(text: string): string {
+  return text.replace(/\P{Mark}\p{Mark}+/gu, (letter) => letter.normalize('NFC'));
+}
+
 /**
- * Removes what a trip through a spreadsheet file adds to text or drops from it: carriage returns, invisible
- * characters, surrounding spaces, and the apostrophe that keeps a CSV cell from running as a formula.
+ * Removes what saving to a spreadsheet file adds to text or drops from it: carriage returns, invisible characters,
+ * surrounding spaces, and the apostrophe that keeps a CSV cell from running as a formula.
  */
 export function normalizeCellText(text: string): string {
-  return text
+  return composeMarks(text)
     .replace(/\r\n?/g, '\n')
     .replace(/[^\P{Control}\n\t]|[\u200B\uFEFF]/gu, '')
     .trim()

@@ -17,8 +17,8 @@ export function createUnclosedQuoteError(rowNumber: number): ApiError {
 
 export function createEmptySpreadsheetError(): ApiError {
   return new ApiError(422, 'empty_file', {
-    ja: 'データの行がありません。先頭のシートに、見出しの行とデータの行を入れてください。',
-    en: 'The file has no data rows. The first sheet needs a header row with data below it.',
+    ja: 'データの行がありません。見出しの行と、その下にデータの行を入れてください。',
+    en: 'The file has no data rows. It needs a header row with data below it.',
   });
 }
 

@@ -1,6 +1,7 @@
+import { isUtf8 } from 'node:buffer';
 import { CsvError, parse, type Options } from 'csv-parse/sync';
-import Encoding from 'encoding-japanese';
 import { countBy, maxBy } from 'es-toolkit';
+import { decodeText } from '../files/decode-text.ts';
 import { createUnclosedQuoteError, createUnreadableSpreadsheetError } from './errors.ts';
 
 const DELIMITERS = [',', '\t', ';'] as const;
@@ -25,8 +26,9 @@ function getDelimiterScore(text: string, delimiter: string): number {
 
 /** Returns one record for each row that a spreadsheet program would show, blank rows included. */
 export function readCsv(bytes: Uint8Array): string[][] {
-  const text = Encoding.convert(bytes, { to: 'UNICODE', type: 'string' });
-  if (text.includes('\0')) throw createUnreadableSpreadsheetError();
+  const text = decodeText(bytes);
+  const isBinary = !isUtf8(bytes) && text.includes('\0');
+  if (isBinary) throw createUnreadableSpreadsheetError();
   const delimiter = maxBy(DELIMITERS, (candidate) => getDelimiterScore(text, candidate));
   try {
     return parse(text, { ...CSV_OPTIONS, delimiter });

@@ -11,21 +11,28 @@ const ZIP_SIGNATURE = Buffer.from('PK\x03\x04');
 const MAX_TOTAL_TEXT_LENGTH = 30_000_000;
 
 /** `rowNumber` is the one-based number that a spreadsheet program shows. */
-export type SheetRow = { rowNumber: number; cells: string[] };
+export type WorksheetRow = { rowNumber: number; cells: string[] };
 
-/** Returns the rows of a CSV or XLSX file that are not blank. The format comes from the content, not the file name. */
-export async function readSpreadsheet(bytes: Uint8Array): Promise<SheetRow[]> {
-  const isWorkbook = ZIP_SIGNATURE.equals(bytes.subarray(0, ZIP_SIGNATURE.length));
-  const records = isWorkbook ? await readXlsx(bytes) : readCsv(bytes);
-  const rows: SheetRow[] = [];
-  let totalTextLength = 0;
+/** A CSV file is one worksheet without a name. */
+export type Worksheet = { name: string; rows: WorksheetRow[] };
+
+function getFilledRows(records: string[][]): WorksheetRow[] {
+  const rows: WorksheetRow[] = [];
   for (const [index, record] of records.entries()) {
-    totalTextLength += sumBy(record, (text) => text.length);
-    if (totalTextLength > MAX_TOTAL_TEXT_LENGTH) throw createContentTooLargeError();
     const cells = record.map(normalizeCellText);
     if (cells.findLastIndex(Boolean) >= MAX_COLUMN_COUNT) throw createTooManyColumnsError();
     if (cells.some(Boolean)) rows.push({ rowNumber: index + 1, cells: cells.slice(0, MAX_COLUMN_COUNT) });
     if (rows.length > MAX_HEADER_ROW_COUNT + MAX_ROW_COUNT) throw createTooManyRowsError();
   }
   return rows;
+}
+
+/** Returns the worksheets of a CSV or XLSX file without blank rows. The content decides the format, not the file name. */
+export async function readSpreadsheet(bytes: Uint8Array): Promise<Worksheet[]> {
+  const isWorkbook = ZIP_SIGNATURE.equals(bytes.subarray(0, ZIP_SIGNATURE.length));
+  const worksheets = isWorkbook ? await readXlsx(bytes) : [{ name: '', records: readCsv(bytes) }];
+  const allRecords = worksheets.flatMap((worksheet) => worksheet.records);
+  const totalTextLength = sumBy(allRecords, (record) => sumBy(record, (text) => text.length));
+  if (totalTextLength > MAX_TOTAL_TEXT_LENGTH) throw createContentTooLargeError();
+  return worksheets.map(({ name, records }) => ({ name, rows: getFilledRows(records) }));
 }

@@ -1,5 +1,5 @@
 import { finished } from 'node:stream/promises';
-import { readSheet } from 'read-excel-file/universal';
+import readExcelFile from 'read-excel-file/universal';
 import yauzl from 'yauzl';
 import { ApiError } from '../../http/api-error.ts';
 import { createContentTooLargeError } from '../files/errors.ts';
@@ -30,14 +30,17 @@ function formatDateValue(value: Date): string {
   return roundedValue.getUTCFullYear() <= LAST_EPOCH_YEAR ? time.slice(0, 'HH:mm'.length) : date;
 }
 
-/** Returns the rows of the first sheet as text, blank rows included. */
-export async function readXlsx(bytes: Uint8Array): Promise<string[][]> {
+/** Returns the rows of each worksheet as text, blank rows included. */
+export async function readXlsx(bytes: Uint8Array): Promise<{ name: string; records: string[][] }[]> {
   try {
     await assertExpandedSize(bytes);
-    const rows = await readSheet(new Blob([Buffer.from(bytes)]));
-    return rows.map((row) =>
-      row.map((value) => (value instanceof Date ? formatDateValue(value) : String(value ?? ''))),
-    );
+    const worksheets = await readExcelFile(new Blob([Buffer.from(bytes)]));
+    return worksheets.map(({ sheet, data }) => ({
+      name: sheet,
+      records: data.map((row) =>
+        row.map((value) => (value instanceof Date ? formatDateValue(value) : String(value ?? ''))),
+      ),
+    }));
   } catch (error) {
     throw error instanceof ApiError ? error : createUnreadableSpreadsheetError();
   }

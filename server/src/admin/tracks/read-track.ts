@@ -1,13 +1,13 @@
 import { gpx, kml } from '@tmcw/togeojson';
 import { DOMParser } from '@xmldom/xmldom';
-import Encoding from 'encoding-japanese';
 import { noop } from 'es-toolkit';
 import type { Feature, Geometry } from 'geojson';
 import type { Position } from '../../common/geo.ts';
+import { decodeText } from '../files/decode-text.ts';
 import { createEmptyTrackError, createUnreadableTrackError } from './errors.ts';
 
 function readFeatures(bytes: Uint8Array): Feature<Geometry | null>[] {
-  const text = Encoding.convert(bytes, { to: 'UNICODE', type: 'string' }).trim();
+  const text = decodeText(bytes).trim();
   try {
     // Without onError, xmldom logs recoverable errors, such as a bare ampersand in a name. It throws on fatal ones.
     const document = new DOMParser({ onError: noop }).parseFromString(text, 'text/xml');

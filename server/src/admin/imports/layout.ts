@@ -28,7 +28,7 @@ export type Column<Fields = ContentFields> = ColumnHeading & {
 };
 
 /** Everything in which imports and exports differ between spots and events. */
-export type Sheet<Fields extends ContentFields = ContentFields> = {
+export type SpreadsheetLayout<Fields extends ContentFields = ContentFields> = {
   contentType: ContentType<Fields>;
   japaneseNameKey: string;
   columns: Column<Fields>[];
@@ -52,6 +52,6 @@ export const IDENTITY_COLUMNS: ColumnHeading[] = [
   { key: 'revision', title: { ja: 'revision', en: 'revision' } },
 ];
 
-export function getHeadings(sheet: Sheet): ColumnHeading[] {
-  return [...sheet.columns, ...sheet.sourceColumns, ...IDENTITY_COLUMNS];
+export function getHeadings(layout: SpreadsheetLayout): ColumnHeading[] {
+  return [...layout.columns, ...layout.sourceColumns, ...IDENTITY_COLUMNS];
 }

@@ -6,7 +6,7 @@ import { spotType } from '../spots/spot-type.ts';
 import { getComparisonKey } from '../spreadsheets/cell-text.ts';
 import type { StaffLanguage } from '../staff-language.ts';
 import { completeSpotCells, inferCity, SPOT_SOURCE_COLUMNS } from './municipal-columns.ts';
-import type { Cells, Sheet } from './sheet.ts';
+import type { Cells, SpreadsheetLayout } from './layout.ts';
 import { createSpotColumns } from './spot-columns.ts';
 
 const MATCH_RADIUS_METERS = 100;
@@ -34,11 +34,11 @@ function createDefaultSpot(cells: Cells, genre: Genre): Partial<SpotFields> {
   };
 }
 
-export function createSpotSheet(
+export function createSpotLayout(
   language: StaffLanguage,
   today: string,
   defaultGenre: Genre = 'sight',
-): Sheet<SpotFields> {
+): SpreadsheetLayout<SpotFields> {
   return {
     contentType: spotType,
     japaneseNameKey: 'name.ja',

@@ -1,21 +1,14 @@
 import { createEmptyText } from '../content/field-schemas.ts';
 import { eventType, type EventFields } from '../events/event-type.ts';
-import { websiteSchema, type SpotOption } from '../spots/schemas.ts';
+import type { SpotOption } from '../spots/schemas.ts';
 import { getComparisonKey } from '../spreadsheets/cell-text.ts';
 import type { StaffLanguage } from '../staff-language.ts';
 import { parseDate } from './cells/date-cell.ts';
 import { createCityColumn, createTextColumns } from './columns.ts';
 import { FORMAT_HINTS, ROW_MESSAGES } from './messages.ts';
-import { ADDRESS_TITLES, inferCity, PUBLISHER_COLUMN } from './municipal-columns.ts';
-import type { Cells, Column, ColumnHeading, Sheet } from './sheet.ts';
+import { EVENT_SOURCE_COLUMNS, formatEventNote, inferCity } from './municipal-columns.ts';
+import type { Cells, Column, SpreadsheetLayout } from './layout.ts';
 import { createVenueIndex, type VenueIndex } from './venue-index.ts';
-
-const SOURCE_COLUMNS: ColumnHeading[] = [
-  PUBLISHER_COLUMN,
-  { key: 'address', title: { ja: '住所', en: 'Address' }, aliases: ADDRESS_TITLES },
-  { key: 'venueName', title: { ja: '場所名称', en: 'Venue name' }, aliases: ['会場', '場所', '開催場所', 'Venue'] },
-  { key: 'url', title: { ja: 'URL', en: 'URL' } },
-];
 
 const DATE_OPTIONS = { parse: parseDate, formatHint: FORMAT_HINTS.date, isRequired: true };
 
@@ -73,18 +66,18 @@ function createDefaultEvent(cells: Cells, venues: VenueIndex): Partial<EventFiel
     city,
     venueSpotId: venue && venue.city === city ? venue.id : null,
     description: createEmptyText(),
-    sourceNote: { ...createEmptyText(), ja: websiteSchema.safeParse(cells.url).data ?? '' },
+    sourceNote: { ...createEmptyText(), ja: formatEventNote(cells) },
     published: false,
   };
 }
 
-export function createEventSheet(language: StaffLanguage, spots: SpotOption[]): Sheet<EventFields> {
+export function createEventLayout(language: StaffLanguage, spots: SpotOption[]): SpreadsheetLayout<EventFields> {
   const venues = createVenueIndex(spots);
   return {
     contentType: eventType,
     japaneseNameKey: 'title.ja',
     columns: createEventColumns(language, venues),
-    sourceColumns: SOURCE_COLUMNS,
+    sourceColumns: EVENT_SOURCE_COLUMNS,
     completeCells: completeEventCells,
     createDefaultFields: (cells) => createDefaultEvent(cells, venues),
     getMatchKey: (event) => `${event.city}/${getComparisonKey(event.title.ja)}`,
