@@ -1,0 +1,83 @@
+import type { form as english } from '../en/form';
+import type { Translation } from '../translation';
+
+export const form: Translation<typeof english> = {
+  form: {
+    publish: '公開する',
+    save: '保存する',
+    moreActions: 'その他の操作',
+    unsavedChanges: '未保存の変更',
+    savedPublished: '保存しました。アプリに公開されています。',
+    savedUnpublished: '保存しました。アプリには表示されません。',
+    saveFailed: '保存できませんでした。入力した内容は残っています。',
+    saveAfterSignIn: 'ログインの有効期限が切れていました。ログイン後に、もう一度保存してください。',
+    invalidFields_other: '保存できませんでした。{{count}}件の入力を確認してください。',
+    otherField: '入力内容',
+  },
+  translation: {
+    title: '紹介文',
+    complete: '入力済み',
+    missingCount_other: '未翻訳 {{count}}件',
+    fallbackEnglish: '未翻訳（英語で表示）',
+    fallbackJapanese: '未翻訳（日本語で表示）',
+    fallbackNotice: '未翻訳の項目は英語（なければ日本語）で表示されます',
+    optionalNotice: '日本語だけでも保存できます。翻訳はあとから追加できます',
+  },
+  unsaved: {
+    title: '変更を破棄しますか？',
+    description: '保存していない変更があります。このまま進むと、変更は失われます。',
+    discard: '変更を破棄する',
+    keepEditing: '編集を続ける',
+  },
+  conflict: {
+    title: 'まだ保存されていません：{{name}}さんが {{time}} に変更しました',
+    description:
+      '下の変更をフォームに反映しました。あなたの入力も残っています。確認して、もう一度「保存する」を押してください。',
+    changedByBoth: 'あなたも同じ項目を変更しています。保存すると、あなたの内容になります。',
+    useRemote: '相手の内容を使う',
+  },
+  changes: {
+    before: '変更前',
+    after: '変更後',
+    empty: '（なし）',
+  },
+  history: {
+    title: '変更履歴',
+    empty: 'まだ変更されていません',
+    emptyDescription: '保存するたびに、変更した人と日時がここに記録されます。',
+    current: '現在の内容',
+    restore: 'この内容に戻す',
+    restored: '以前の内容を読み込みました。「保存する」で確定します。',
+    actions: {
+      initial: '初期データ',
+      create: '作成',
+      update: '編集',
+      publish: '公開',
+      unpublish: '下書きに変更',
+      retire: '掲載終了',
+      restore: '下書きとして復元',
+      import: 'ファイルから取り込み',
+      closure: '休業のお知らせを変更',
+    },
+  },
+  retirement: {
+    retire: '掲載を終了する',
+    title: '掲載を終了しますか？',
+    description: 'アプリに表示されなくなります。一覧の「掲載終了」から、あとで復元できます。',
+    usedBy: 'このスポットを使っている項目があります',
+    usedByHint: 'コースではこのスポットを飛ばして案内し、イベントでは会場へのリンクが消えます。',
+    unused: 'このスポットを使っているコースやイベントはありません。',
+    retired: '掲載を終了しました',
+    alertTitle: '掲載を終了しています',
+    alertDescription: 'アプリには表示されません。もう一度公開するには、先に復元してください。',
+    restore: '下書きとして復元する',
+    restored: '下書きとして復元しました',
+  },
+  preview: {
+    title: 'プレビュー',
+    language: 'プレビューの言語',
+    updatedAt: '最終更新',
+    updatedBy: '更新した人',
+    likeCount: 'いいね',
+  },
+};

@@ -1,0 +1,11 @@
+import { VISITOR_LABELS } from '../visitor-labels';
+import { content } from './content';
+import { contentTypes } from './content-types';
+import { form } from './form';
+import { imports } from './imports';
+import { pages } from './pages';
+import { shell } from './shell';
+
+const { cities, genres, closureReasons } = VISITOR_LABELS.ja;
+
+export const ja = { ...shell, ...content, ...form, ...contentTypes, ...pages, imports, cities, genres, closureReasons };

@@ -1,0 +1,3 @@
+export function getThumbnailUrl(mediaUrl: string): string {
+  return `${mediaUrl}?size=list`;
+}

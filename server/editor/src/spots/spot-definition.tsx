@@ -1,0 +1,50 @@
+import { Menu } from '@mantine/core';
+import { QrCode } from 'lucide-react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Link } from 'react-router';
+
+import type { ContentDefinition } from '../content/content-definition';
+import type { SpotValues } from '../content/content-values';
+import { createEmptyText } from '../lib/localized-text';
+import { SpotFields } from './spot-fields';
+import { SpotPreview } from './spot-preview';
+
+function SignMenuItem({ id }: { id: string }): ReactNode {
+  const { t } = useTranslation();
+
+  return (
+    <Menu.Item component={Link} to={`/spots/${id}/sign`} leftSection={<QrCode size={16} />}>
+      {t('sign.title')}
+    </Menu.Item>
+  );
+}
+
+export const spotDefinition: ContentDefinition<SpotValues> = {
+  collection: 'spots',
+  emptyValues: {
+    name: createEmptyText(),
+    nameKana: '',
+    aliases: [],
+    genre: null,
+    city: null,
+    lat: '',
+    lng: '',
+    sights: createEmptyText(),
+    addressText: createEmptyText(),
+    access: createEmptyText(),
+    photos: [],
+    photoCredits: [],
+    openingHours: [],
+    hoursNote: createEmptyText(),
+    feeText: createEmptyText(),
+    phone: '',
+    website: '',
+    news: [],
+    localPick: false,
+    published: false,
+  },
+  Fields: SpotFields,
+  Preview: SpotPreview,
+  MenuItems: SignMenuItem,
+};
