@@ -16,6 +16,7 @@ import type {
 } from '@/services/api-types';
 import type { HttpClient, HttpRequest } from '@/services/http-client';
 
+type Method = HttpRequest['method'];
 type List<Item> = { items: Item[] };
 
 export type ApiClient = {
@@ -49,39 +50,50 @@ export type ApiClient = {
 
 /** The client is bound to `token`, so work that started for one user never continues in another user's account. */
 export function createApiClient(httpClient: HttpClient, token: string | null): ApiClient {
-  function sendRequest<Body>(method: HttpRequest['method'], path: string, body?: object): Promise<Body> {
+  /** For a route that responds with 204. */
+  function sendCommand(method: Method, path: string, body?: object): Promise<void> {
     return httpClient({ method, path, token, body });
   }
 
-  return {
-    getCatalogPage: (name, since) => httpClient({ method: 'GET', path: `/${name}`, token, query: { since } }),
-    getLikeCounts: () => sendRequest('GET', '/like-counts'),
-    getMediaSizes: () => sendRequest('GET', '/media-sizes'),
+  function requestJson<Body>(
+    method: Method,
+    path: string,
+    responseKey: keyof Body & string,
+    body?: object,
+  ): Promise<Body> {
+    return httpClient({ method, path, token, responseKey, body });
+  }
 
-    requestSignInCode: (email, language) => sendRequest('POST', '/auth/code', { email, language }),
+  return {
+    getCatalogPage: (name, since) =>
+      httpClient({ method: 'GET', path: `/${name}`, token, responseKey: 'cursor', query: { since } }),
+    getLikeCounts: () => requestJson('GET', '/like-counts', 'spots'),
+    getMediaSizes: () => requestJson('GET', '/media-sizes', 'items'),
+
+    requestSignInCode: (email, language) => sendCommand('POST', '/auth/code', { email, language }),
     // Sent without a token: a 401 from this route rejects the code, not the session.
     verifySignInCode: (email, code) =>
-      httpClient({ method: 'POST', path: '/auth/verify', token: null, body: { email, code } }),
-    revokeToken: () => sendRequest('POST', '/auth/sign-out'),
-    getProfile: () => sendRequest('GET', '/me'),
-    updateProfile: (changes) => sendRequest('PATCH', '/me', changes),
-    deleteAccount: () => sendRequest('DELETE', '/me'),
-    getSocialProvider: () => sendRequest('GET', '/auth/social-provider'),
-    putSocialLink: (authorization) => sendRequest('PUT', '/me/social-link', authorization),
-    deleteSocialLink: () => sendRequest('DELETE', '/me/social-link'),
+      httpClient({ method: 'POST', path: '/auth/verify', token: null, responseKey: 'token', body: { email, code } }),
+    revokeToken: () => sendCommand('POST', '/auth/sign-out'),
+    getProfile: () => requestJson('GET', '/me', 'email'),
+    updateProfile: (changes) => requestJson('PATCH', '/me', 'email', changes),
+    deleteAccount: () => sendCommand('DELETE', '/me'),
+    getSocialProvider: () => requestJson('GET', '/auth/social-provider', 'provider'),
+    putSocialLink: (authorization) => requestJson('PUT', '/me/social-link', 'email', authorization),
+    deleteSocialLink: () => requestJson('DELETE', '/me/social-link', 'email'),
 
-    getFavorites: () => sendRequest('GET', '/favorites'),
-    putFavorite: (spotId) => sendRequest('PUT', `/favorites/${encodeURIComponent(spotId)}`),
-    deleteFavorite: (spotId) => sendRequest('DELETE', `/favorites/${encodeURIComponent(spotId)}`),
-    mergeFavorites: (items) => sendRequest('POST', '/favorites/merge', { items }),
+    getFavorites: () => requestJson('GET', '/favorites', 'items'),
+    putFavorite: (spotId) => sendCommand('PUT', `/favorites/${encodeURIComponent(spotId)}`),
+    deleteFavorite: (spotId) => sendCommand('DELETE', `/favorites/${encodeURIComponent(spotId)}`),
+    mergeFavorites: (items) => requestJson('POST', '/favorites/merge', 'items', { items }),
 
-    getSavedLocations: () => sendRequest('GET', '/saved-locations'),
-    putSavedLocation: ({ id, ...fields }) => sendRequest('PUT', `/saved-locations/${id}`, fields),
-    deleteSavedLocation: (id) => sendRequest('DELETE', `/saved-locations/${id}`),
-    mergeSavedLocations: (items) => sendRequest('POST', '/saved-locations/merge', { items }),
+    getSavedLocations: () => requestJson('GET', '/saved-locations', 'items'),
+    putSavedLocation: ({ id, ...fields }) => requestJson('PUT', `/saved-locations/${id}`, 'label', fields),
+    deleteSavedLocation: (id) => sendCommand('DELETE', `/saved-locations/${id}`),
+    mergeSavedLocations: (items) => requestJson('POST', '/saved-locations/merge', 'rejectedIds', { items }),
 
-    getLikes: () => sendRequest('GET', '/likes'),
+    getLikes: () => requestJson('GET', '/likes', 'items'),
     setLike: ({ targetType, targetId }, isLiked) =>
-      sendRequest(isLiked ? 'PUT' : 'DELETE', `/likes/${targetType}/${encodeURIComponent(targetId)}`),
+      requestJson(isLiked ? 'PUT' : 'DELETE', `/likes/${targetType}/${encodeURIComponent(targetId)}`, 'likeCount'),
   };
 }

@@ -13,6 +13,8 @@ export type HttpRequest = {
   token: string | null;
   query?: Record<string, string | undefined>;
   body?: object;
+  /** A key that the body of a successful response must have. Without it, success is a 204. */
+  responseKey?: string;
 };
 
 /** Resolves to the response body. Rejects with `ApiError` or `ConnectionError`. */
@@ -32,8 +34,9 @@ function isErrorBody(body: unknown): body is ErrorBody {
 }
 
 /** Captive portals and proxies send HTML with any status, including 200 and 401, so the body decides. */
-function isApiResponse({ status, data }: AxiosResponse<unknown>): boolean {
-  return status < 300 ? status === 204 || isRecord(data) : isErrorBody(data);
+function isApiResponse({ responseKey }: HttpRequest, { status, data }: AxiosResponse<unknown>): boolean {
+  if (status >= 300) return isErrorBody(data);
+  return responseKey === undefined ? status === 204 : isRecord(data) && responseKey in data;
 }
 
 export function createHttpClient(options: HttpClientOptions): HttpClient {
@@ -56,7 +59,8 @@ export function createHttpClient(options: HttpClientOptions): HttpClient {
     const response = await fetchResponse(request).catch((cause: unknown) =>
       throwConnectionError('received no response', cause),
     );
-    if (!isApiResponse(response)) throwConnectionError(`received a non-API response with status ${response.status}`);
+    if (!isApiResponse(request, response))
+      throwConnectionError(`received a non-API response with status ${response.status}`);
 
     options.onReachabilityChange(true);
     if (response.status < 300) return response.data as Body;
