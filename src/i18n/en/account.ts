@@ -4,6 +4,8 @@ export const account = {
   like: {
     label: 'Like',
     labelWithCount: 'Like {{likeCount}}',
+    add: 'Like ({{likeCount}})',
+    remove: 'Remove like ({{likeCount}})',
   },
   email: {
     title: 'Keep your trip in sync',

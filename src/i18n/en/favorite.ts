@@ -1,5 +1,4 @@
 export const favorite = {
-  title: 'Favorites',
   removed: 'Removed from favorites',
   undo: 'Undo',
   empty: {
@@ -11,7 +10,6 @@ export const favorite = {
     badge: 'Unavailable',
     unknownName: 'A spot you saved',
     message: 'It will return here if it’s listed again.',
-    remove: 'Remove {{name}} from favorites',
   },
   location: {
     title: 'Saved locations',
@@ -27,19 +25,17 @@ export const favorite = {
       meeting: 'Meeting point',
     },
     saved: 'Location saved',
-    view: 'View',
-    savedAt: 'Saved {{time}}',
+    savedState: 'Saved',
+    here: 'You’re here',
     rename: 'Rename',
     delete: 'Delete',
     deleted: 'Deleted “{{label}}”',
-    openInMaps: 'Open in Maps',
     limitReached: 'You can save up to {{maxCount}} locations. Delete one to make room.',
     notSynced: 'Not synced',
     notSyncedNotice:
       'Your account holds up to {{maxCount}} locations. The rest stay on this phone until there is room.',
   },
   position: {
-    locating: 'Finding your position…',
     accuracy: 'Accurate to about {{distance}}',
     undetermined: 'Allow location access to save where you are.',
     denied: 'Location access is off for Kumoji.',

@@ -6,10 +6,8 @@ export const offline = {
   heading: 'No signal? No problem.',
   message:
     'Text, courses, events and frames already work offline. Add every spot’s photos, and they’ll stay up to date.',
-  size: 'Size: {{size}}',
   progress: '{{percent}}% of {{size}}',
   status: {
-    off: 'Not downloaded',
     downloading: 'Downloading…',
     paused: 'Paused',
     interrupted: 'Interrupted',
@@ -21,9 +19,9 @@ export const offline = {
     diskFull: 'Not enough space on this phone. Free some up, then resume.',
   },
   download: 'Download',
+  downloadWithSize: 'Download ({{size}})',
   pause: 'Pause',
   resume: 'Resume',
-  cancel: 'Cancel download',
   remove: {
     title: 'Remove download',
     confirmTitle: 'Remove the downloaded photos?',

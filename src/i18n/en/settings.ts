@@ -1,9 +1,11 @@
 export const settings = {
-  title: 'Settings',
   signInHint: 'Like spots and sync your favorites',
   syncedAt: 'Last synced {{time}}',
   syncPending: 'Changes waiting to sync: {{changeCount}}',
-  displayName: 'Display name',
+  displayName: {
+    label: 'Name',
+    title: 'Display name',
+  },
   language: 'Language',
   appearance: {
     title: 'Appearance',
@@ -12,10 +14,7 @@ export const settings = {
     dark: 'Dark',
   },
   units: 'Units',
-  textInput: {
-    save: 'Save',
-    invalidLength: 'Enter 1 to {{maxLength}} characters.',
-  },
+  invalidLength: 'Enter 1 to {{maxLength}} characters.',
   social: {
     title: 'Social network',
     connected: 'Connected',
@@ -35,6 +34,7 @@ export const settings = {
     title: 'Sign out',
     confirmTitle: 'Sign out?',
     confirmMessage: 'Your favorites and saved locations will be back when you sign in again.',
+    confirm: 'Sign out',
   },
   deleteAccount: {
     title: 'Delete account',
@@ -46,15 +46,13 @@ export const settings = {
   about: {
     title: 'About and credits',
     version: 'Version {{version}}',
-    privacyTitle: 'Privacy',
     privacySummary:
       'Kumoji has no ads or analytics. Your position leaves this phone only as a saved location, and only if you sign in. Your photos are never uploaded.',
     privacyNotice: 'Privacy notice',
     creditsTitle: 'Data credits',
     credits: {
-      coordinates: 'Spot coordinates',
-      streetMaps: 'Street maps',
-      holidays: 'National holidays',
+      spots: 'Spots and courses',
+      map: 'Schematic map',
       artwork: 'Illustrations and Mokumo',
       artworkSource: 'Made for Kumoji. Photos carry their own credits.',
     },

@@ -6,6 +6,8 @@ export const account: Catalog['account'] = {
   like: {
     label: 'いいね',
     labelWithCount: 'いいね {{likeCount}}',
+    add: 'いいね（{{likeCount}}件）',
+    remove: 'いいねを取り消す（{{likeCount}}件）',
   },
   email: {
     title: '旅の記録をどの端末でも',

@@ -1,7 +1,6 @@
 import type { Catalog } from '@/i18n/en';
 
 export const favorite: Catalog['favorite'] = {
-  title: 'お気に入り',
   removed: 'お気に入りから削除しました',
   undo: '元に戻す',
   empty: {
@@ -13,7 +12,6 @@ export const favorite: Catalog['favorite'] = {
     badge: '掲載休止中',
     unknownName: '保存したスポット',
     message: '掲載が再開されると、ここに戻ります。',
-    remove: '{{name}}をお気に入りから削除',
   },
   location: {
     title: '保存した場所',
@@ -29,18 +27,16 @@ export const favorite: Catalog['favorite'] = {
       meeting: '集合場所',
     },
     saved: '場所を保存しました',
-    view: '表示',
-    savedAt: '{{time}}に保存',
+    savedState: '保存済み',
+    here: '現在地',
     rename: '名前を変更',
     delete: '削除',
     deleted: '「{{label}}」を削除しました',
-    openInMaps: '地図アプリ',
     limitReached: '保存できる場所は{{maxCount}}件までです。不要な場所を削除してください。',
     notSynced: '未同期',
     notSyncedNotice: 'アカウントに保存できるのは{{maxCount}}件までです。残りは空きができるまでこの端末に保存されます。',
   },
   position: {
-    locating: '現在地を取得しています…',
     accuracy: '誤差は約{{distance}}です',
     undetermined: '現在地を保存するには、位置情報を許可してください。',
     denied: '位置情報の利用が許可されていません。',

@@ -8,10 +8,8 @@ export const offline: Catalog['offline'] = {
   heading: '圏外でも安心',
   message:
     '説明文、コース、イベント、フレームはオフラインでも使えます。全スポットの写真も保存しておくと、自動で更新されます。',
-  size: 'サイズ：{{size}}',
   progress: '{{size}}中 {{percent}}%',
   status: {
-    off: '未保存',
     downloading: '保存中…',
     paused: '一時停止中',
     interrupted: '中断',
@@ -23,9 +21,9 @@ export const offline: Catalog['offline'] = {
     diskFull: '端末の空き容量が足りません。容量を空けてから再開してください。',
   },
   download: 'ダウンロード',
+  downloadWithSize: 'ダウンロード（{{size}}）',
   pause: '一時停止',
   resume: '再開',
-  cancel: 'ダウンロードを中止',
   remove: {
     title: '保存した写真を削除',
     confirmTitle: '保存した写真を削除しますか？',

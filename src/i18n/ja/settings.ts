@@ -1,11 +1,13 @@
 import type { Catalog } from '@/i18n/en';
 
 export const settings: Catalog['settings'] = {
-  title: '設定',
   signInHint: 'いいねやお気に入りの同期ができます',
   syncedAt: '最終同期 {{time}}',
   syncPending: '同期待ちの変更：{{changeCount}}件',
-  displayName: '表示名',
+  displayName: {
+    label: '名前',
+    title: '表示名',
+  },
   language: '言語',
   appearance: {
     title: '外観',
@@ -14,10 +16,7 @@ export const settings: Catalog['settings'] = {
     dark: 'ダーク',
   },
   units: '距離の単位',
-  textInput: {
-    save: '保存',
-    invalidLength: '1〜{{maxLength}}文字で入力してください。',
-  },
+  invalidLength: '1〜{{maxLength}}文字で入力してください。',
   social: {
     title: 'SNS連携',
     connected: '連携済み',
@@ -37,6 +36,7 @@ export const settings: Catalog['settings'] = {
     title: 'ログアウト',
     confirmTitle: 'ログアウトしますか？',
     confirmMessage: 'お気に入りと保存した場所は、次にログインしたときに戻ります。',
+    confirm: 'ログアウト',
   },
   deleteAccount: {
     title: 'アカウントを削除',
@@ -48,15 +48,13 @@ export const settings: Catalog['settings'] = {
   about: {
     title: 'このアプリについて',
     version: 'バージョン {{version}}',
-    privacyTitle: 'プライバシー',
     privacySummary:
       '広告やアクセス解析はありません。位置情報が送信されるのは、ログイン中の「保存した場所」だけです。撮影した写真がアップロードされることはありません。',
     privacyNotice: 'プライバシーポリシー',
     creditsTitle: 'データの出典',
     credits: {
-      coordinates: 'スポットの座標',
-      streetMaps: '道路地図',
-      holidays: '祝日',
+      spots: 'スポットとコース',
+      map: '略地図',
       artwork: 'イラスト・もくも',
       artworkSource: 'くもじのオリジナルです。写真の出典は各写真に記載しています。',
     },

@@ -6,6 +6,8 @@ export const account: Catalog['account'] = {
   like: {
     label: '좋아요',
     labelWithCount: '좋아요 {{likeCount}}',
+    add: '좋아요 ({{likeCount}}개)',
+    remove: '좋아요 취소 ({{likeCount}}개)',
   },
   email: {
     title: '어느 기기에서나 내 여행 그대로',

@@ -1,7 +1,6 @@
 import type { Catalog } from '@/i18n/en';
 
 export const favorite: Catalog['favorite'] = {
-  title: '즐겨찾기',
   removed: '즐겨찾기에서 삭제했어요',
   undo: '실행 취소',
   empty: {
@@ -13,7 +12,6 @@ export const favorite: Catalog['favorite'] = {
     badge: '이용 불가',
     unknownName: '저장한 명소',
     message: '다시 게시되면 여기에 표시돼요.',
-    remove: '즐겨찾기에서 {{name}} 삭제',
   },
   location: {
     title: '저장한 위치',
@@ -29,18 +27,16 @@ export const favorite: Catalog['favorite'] = {
       meeting: '만나는 곳',
     },
     saved: '위치를 저장했어요',
-    view: '보기',
-    savedAt: '{{time}} 저장',
+    savedState: '저장됨',
+    here: '현재 위치',
     rename: '이름 변경',
     delete: '삭제',
     deleted: '‘{{label}}’ 삭제됨',
-    openInMaps: '지도 앱',
     limitReached: '위치는 최대 {{maxCount}}개까지 저장할 수 있어요. 필요 없는 위치를 삭제해 주세요.',
     notSynced: '동기화 안 됨',
     notSyncedNotice: '계정에는 {{maxCount}}개까지 저장돼요. 나머지는 자리가 생길 때까지 이 휴대폰에 보관돼요.',
   },
   position: {
-    locating: '현재 위치를 찾고 있어요…',
     accuracy: '오차 약 {{distance}}',
     undetermined: '현재 위치를 저장하려면 위치 권한을 허용해 주세요.',
     denied: '위치 권한이 꺼져 있어요.',

@@ -7,10 +7,8 @@ export const offline: Catalog['offline'] = {
   offerMessage: '신호가 없는 곳에서도 모든 사진을 볼 수 있어요.',
   heading: '신호가 없어도 괜찮아요',
   message: '설명, 코스, 이벤트, 프레임은 이미 오프라인에서 쓸 수 있어요. 명소 사진까지 저장하면 자동으로 업데이트돼요.',
-  size: '용량: {{size}}',
   progress: '{{size}} 중 {{percent}}%',
   status: {
-    off: '저장 안 함',
     downloading: '다운로드 중…',
     paused: '일시정지됨',
     interrupted: '중단됨',
@@ -22,9 +20,9 @@ export const offline: Catalog['offline'] = {
     diskFull: '휴대폰 저장 공간이 부족해요. 공간을 확보한 뒤 이어서 받으세요.',
   },
   download: '다운로드',
+  downloadWithSize: '다운로드 ({{size}})',
   pause: '일시정지',
   resume: '이어받기',
-  cancel: '다운로드 취소',
   remove: {
     title: '저장한 사진 삭제',
     confirmTitle: '저장한 사진을 삭제할까요?',

@@ -1,11 +1,13 @@
 import type { Catalog } from '@/i18n/en';
 
 export const settings: Catalog['settings'] = {
-  title: '설정',
   signInHint: '좋아요를 남기고 즐겨찾기를 동기화하세요',
   syncedAt: '마지막 동기화 {{time}}',
   syncPending: '동기화 대기 중인 변경 {{changeCount}}개',
-  displayName: '표시 이름',
+  displayName: {
+    label: '이름',
+    title: '표시 이름',
+  },
   language: '언어',
   appearance: {
     title: '화면 모드',
@@ -14,10 +16,7 @@ export const settings: Catalog['settings'] = {
     dark: '다크',
   },
   units: '거리 단위',
-  textInput: {
-    save: '저장',
-    invalidLength: '1~{{maxLength}}자로 입력해 주세요.',
-  },
+  invalidLength: '1~{{maxLength}}자로 입력해 주세요.',
   social: {
     title: 'SNS 연결',
     connected: '연결됨',
@@ -37,6 +36,7 @@ export const settings: Catalog['settings'] = {
     title: '로그아웃',
     confirmTitle: '로그아웃할까요?',
     confirmMessage: '즐겨찾기와 저장한 위치는 다시 로그인하면 돌아와요.',
+    confirm: '로그아웃',
   },
   deleteAccount: {
     title: '계정 삭제',
@@ -48,15 +48,13 @@ export const settings: Catalog['settings'] = {
   about: {
     title: '앱 정보 및 출처',
     version: '버전 {{version}}',
-    privacyTitle: '개인정보',
     privacySummary:
       '광고나 이용 분석이 없어요. 위치 정보는 로그인한 경우에만, 저장한 위치에 한해 전송돼요. 촬영한 사진은 업로드되지 않아요.',
     privacyNotice: '개인정보 처리방침',
     creditsTitle: '데이터 출처',
     credits: {
-      coordinates: '명소 좌표',
-      streetMaps: '도로 지도',
-      holidays: '일본 공휴일',
+      spots: '명소와 코스',
+      map: '약도',
       artwork: '일러스트와 모쿠모',
       artworkSource: '구모지 오리지널이에요. 사진 출처는 각 사진에 표시돼요.',
     },

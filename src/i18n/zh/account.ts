@@ -6,6 +6,8 @@ export const account: Catalog['account'] = {
   like: {
     label: '点赞',
     labelWithCount: '点赞 {{likeCount}}',
+    add: '点赞（{{likeCount}}）',
+    remove: '取消点赞（{{likeCount}}）',
   },
   email: {
     title: '在所有设备上同步行程',

@@ -1,7 +1,6 @@
 import type { Catalog } from '@/i18n/en';
 
 export const favorite: Catalog['favorite'] = {
-  title: '收藏',
   removed: '已取消收藏',
   undo: '撤销',
   empty: {
@@ -13,7 +12,6 @@ export const favorite: Catalog['favorite'] = {
     badge: '暂不可用',
     unknownName: '您收藏的景点',
     message: '重新上线后会恢复显示。',
-    remove: '取消收藏{{name}}',
   },
   location: {
     title: '已保存的位置',
@@ -29,18 +27,16 @@ export const favorite: Catalog['favorite'] = {
       meeting: '集合地点',
     },
     saved: '位置已保存',
-    view: '查看',
-    savedAt: '保存于{{time}}',
+    savedState: '已保存',
+    here: '就在这里',
     rename: '重命名',
     delete: '删除',
     deleted: '已删除“{{label}}”',
-    openInMaps: '地图应用',
     limitReached: '最多可保存{{maxCount}}个位置，请先删除不需要的位置。',
     notSynced: '未同步',
     notSyncedNotice: '账号最多可保存{{maxCount}}个位置，其余位置会保留在本机，有空位后再同步。',
   },
   position: {
-    locating: '正在定位…',
     accuracy: '定位误差约{{distance}}',
     undetermined: '请允许访问位置信息，以保存当前位置。',
     denied: '尚未允许访问位置信息。',

@@ -7,10 +7,8 @@ export const offline: Catalog['offline'] = {
   offerMessage: '没有信号也能查看全部图片。',
   heading: '没有信号也不怕',
   message: '文字、路线、活动和相框已可离线使用。下载所有景点的图片后，还会自动更新。',
-  size: '大小：{{size}}',
   progress: '{{percent}}%，共{{size}}',
   status: {
-    off: '未下载',
     downloading: '正在下载…',
     paused: '已暂停',
     interrupted: '已中断',
@@ -22,9 +20,9 @@ export const offline: Catalog['offline'] = {
     diskFull: '手机存储空间不足，请清理后继续。',
   },
   download: '下载',
+  downloadWithSize: '下载（{{size}}）',
   pause: '暂停',
   resume: '继续',
-  cancel: '取消下载',
   remove: {
     title: '删除离线图片',
     confirmTitle: '要删除已下载的图片吗？',

@@ -1,11 +1,13 @@
 import type { Catalog } from '@/i18n/en';
 
 export const settings: Catalog['settings'] = {
-  title: '设置',
   signInHint: '为景点点赞，同步收藏',
   syncedAt: '上次同步：{{time}}',
   syncPending: '{{changeCount}}项更改等待同步',
-  displayName: '昵称',
+  displayName: {
+    label: '名称',
+    title: '昵称',
+  },
   language: '语言',
   appearance: {
     title: '外观',
@@ -14,10 +16,7 @@ export const settings: Catalog['settings'] = {
     dark: '深色',
   },
   units: '距离单位',
-  textInput: {
-    save: '保存',
-    invalidLength: '请输入1至{{maxLength}}个字符。',
-  },
+  invalidLength: '请输入1至{{maxLength}}个字符。',
   social: {
     title: '社交账号',
     connected: '已关联',
@@ -37,6 +36,7 @@ export const settings: Catalog['settings'] = {
     title: '退出登录',
     confirmTitle: '要退出登录吗？',
     confirmMessage: '再次登录后，收藏和已保存的位置会恢复显示。',
+    confirm: '退出',
   },
   deleteAccount: {
     title: '删除账号',
@@ -48,14 +48,12 @@ export const settings: Catalog['settings'] = {
   about: {
     title: '关于与致谢',
     version: '版本 {{version}}',
-    privacyTitle: '隐私',
     privacySummary: '云路没有广告，也不做使用分析。只有登录后，您保存的位置才会上传。您拍摄的照片绝不会被上传。',
     privacyNotice: '隐私政策',
     creditsTitle: '数据来源',
     credits: {
-      coordinates: '景点坐标',
-      streetMaps: '街道地图',
-      holidays: '日本法定节假日',
+      spots: '景点与路线',
+      map: '示意地图',
       artwork: '插画与吉祥物',
       artworkSource: '云路原创。照片来源标注在各照片上。',
     },
