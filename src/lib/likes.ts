@@ -19,6 +19,17 @@ export function getLikeKey({ targetType, targetId }: LikeTarget): string {
   return `${targetType}:${targetId}`;
 }
 
+/** Returns the target that route parameters name, or null. */
+export function parseLikeTarget({
+  targetType,
+  targetId,
+}: {
+  targetType?: string;
+  targetId?: string;
+}): LikeTarget | null {
+  return (targetType === 'spot' || targetType === 'course') && targetId ? { targetType, targetId } : null;
+}
+
 export function isTargetLiked(likes: Likes, target: LikeTarget): boolean {
   const key = getLikeKey(target);
   return likes.pendingLikes[key] ?? likes.likedKeys.includes(key);

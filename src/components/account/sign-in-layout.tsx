@@ -1,0 +1,48 @@
+import { YStack } from '@tamagui/stacks';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, ScrollView, useWindowDimensions } from 'react-native';
+
+import { Mascot } from '@/components/ui/mascot';
+import { Screen, ScreenHeader } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
+import { useBottomInset } from '@/hooks/use-tab-bar-inset';
+import { CARD_GAP } from '@/lib/theme';
+
+/** In a shorter window the form needs all the space above the keyboard. */
+const MIN_MASCOT_WINDOW_HEIGHT = 800;
+
+type SignInLayoutProps = PropsWithChildren<{ title: string; message: ReactNode; submitButton: ReactNode }>;
+
+/** A sign-in step. The form scrolls, and the submit button stays above the keyboard. */
+export function SignInLayout({ title, message, submitButton, children }: SignInLayoutProps): ReactElement {
+  const { t } = useTranslation();
+  const bottomInset = useBottomInset();
+  const hasMascot = useWindowDimensions().height >= MIN_MASCOT_WINDOW_HEIGHT;
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('account.signIn')} />
+      {/* Android needs the padding too: an edge-to-edge window is not resized for the keyboard. */}
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={CARD_GAP - bottomInset} style={{ flex: 1 }}>
+        <ScrollView keyboardShouldPersistTaps="handled">
+          <YStack paddingHorizontal={16}>
+            <YStack alignItems="center" gap={4} paddingBottom={12}>
+              {hasMascot && <Mascot pose="waving" size={112} />}
+              <Text role="heading" variant="heading" textAlign="center">
+                {title}
+              </Text>
+              <Text color="$textSecondary" textAlign="center">
+                {message}
+              </Text>
+            </YStack>
+            {children}
+          </YStack>
+        </ScrollView>
+        <YStack paddingHorizontal={16} paddingTop="$cardGap" paddingBottom={bottomInset}>
+          {submitButton}
+        </YStack>
+      </KeyboardAvoidingView>
+    </Screen>
+  );
+}
