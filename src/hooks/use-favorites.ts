@@ -1,6 +1,9 @@
+import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
+import { useDevice } from '@/device/device-context';
 import { useStores } from '@/hooks/use-stores';
+import { useShowToast } from '@/hooks/use-toast';
 import type { Favorite } from '@/services/api-types';
 import { hasFavorite } from '@/store/user-records-store';
 
@@ -13,6 +16,25 @@ export function useIsFavorite(spotId: string): boolean {
   return useStore(useStores().userRecords, (state) => hasFavorite(state, spotId));
 }
 
+/** Returns a function that adds or removes a favorite. A removal shows a toast with Undo. */
 export function useToggleFavorite(): (spotId: string) => void {
-  return useStore(useStores().userRecords, (state) => state.toggleFavorite);
+  const { t } = useTranslation();
+  const { userRecords } = useStores();
+  const { haptics } = useDevice();
+  const showToast = useShowToast();
+
+  function restoreFavorite(spotId: string): void {
+    const records = userRecords.getState();
+    if (!hasFavorite(records, spotId)) records.toggleFavorite(spotId);
+  }
+
+  return (spotId) => {
+    haptics.playSelection();
+    userRecords.getState().toggleFavorite(spotId);
+    if (hasFavorite(userRecords.getState(), spotId)) return;
+    showToast({
+      message: t('favorite.removed'),
+      action: { label: t('favorite.undo'), onPress: () => restoreFavorite(spotId) },
+    });
+  };
 }
