@@ -49,3 +49,8 @@ export function hasImageSignature(bytes: Uint8Array): boolean {
   const header = String.fromCharCode(...bytes.subarray(0, 4));
   return IMAGE_SIGNATURES.some((signature) => header.startsWith(signature));
 }
+
+/** Formats in decimal megabytes, as phones show their storage. */
+export function formatMegabytes(byteCount: number): string {
+  return `${(byteCount / 1_000_000).toFixed(1)} MB`;
+}

@@ -1,0 +1,1 @@
+export { OfflineDownloadScreen as default } from '@/components/offline/offline-download-screen';
