@@ -95,3 +95,8 @@ export function createSavedLocation(overrides: Partial<SavedLocation> = {}): Sav
     ...overrides,
   };
 }
+
+/** Returns `count` saved locations with distinct labels. */
+export function createSavedLocations(count: number): SavedLocation[] {
+  return Array.from({ length: count }, (_, index) => createSavedLocation({ label: `Location ${index}` }));
+}
