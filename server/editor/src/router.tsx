@@ -12,6 +12,8 @@ import { DashboardPage } from './dashboard/dashboard-page';
 import { DuplicateEventPage } from './events/duplicate-event-page';
 import { eventDefinition } from './events/event-definition';
 import { frameDefinition } from './frames/frame-definition';
+import { ImportPage } from './imports/import-page';
+import { SpreadsheetActions } from './imports/spreadsheet-actions';
 import { EditorShell } from './shell/editor-shell';
 import { NotFoundPage, RenderErrorPage } from './shell/fallback-pages';
 import { SignPage } from './spots/sign-page';
@@ -33,10 +35,12 @@ function createContentRoutes<Values extends ContentValues>(
 
 const pageRoutes: RouteObject[] = [
   { index: true, element: <DashboardPage /> },
-  ...createContentRoutes(spotDefinition),
+  ...createContentRoutes(spotDefinition, <SpreadsheetActions collection="spots" />),
+  { path: 'spots/import', element: <ImportPage key="spots" collection="spots" /> },
   { path: 'spots/:id/sign', element: <SignPage /> },
   ...createContentRoutes(courseDefinition),
-  ...createContentRoutes(eventDefinition),
+  ...createContentRoutes(eventDefinition, <SpreadsheetActions collection="events" />),
+  { path: 'events/import', element: <ImportPage key="events" collection="events" /> },
   { path: 'events/:id/duplicate', element: <DuplicateEventPage /> },
   ...createContentRoutes(frameDefinition),
   { path: 'closures', element: <ClosuresPage /> },

@@ -6,8 +6,10 @@ import { useTranslation } from 'react-i18next';
 import type { FieldsProps } from '../content/content-definition';
 import type { CourseValues } from '../content/content-values';
 import { FieldError } from '../content/form/nested-errors';
+import { TrackLoader } from '../imports/track-loader';
+import type { LoadedTrack } from '../imports/track-preview';
 import { toCoordinates, toPosition, type Coordinates } from '../lib/coordinates';
-import { insertPosition, type Position } from '../lib/course-line';
+import { insertPosition, suggestDurationMin, type Position } from '../lib/course-line';
 import { BaseMap } from '../maps/base-map';
 import { DraggableMarker } from '../maps/draggable-marker';
 import { VERTEX_ICON } from '../maps/markers';
@@ -40,13 +42,20 @@ export function LineCard({ form }: FieldsProps<CourseValues>): ReactNode {
     setClickMode('append');
   }
 
+  function loadTrack({ polyline, distanceKm, stopSpotIds }: LoadedTrack): void {
+    setLine(polyline);
+    if (stopSpotIds.length === 0) return;
+    form.setFieldValue('stopSpotIds', stopSpotIds);
+    form.setFieldValue('durationMin', suggestDurationMin(distanceKm, stopSpotIds.length));
+  }
+
   function addPoint(coordinates: Coordinates): void {
     const position = toPosition(coordinates);
     setLine(clickMode === 'append' ? [...line, position] : insertPosition(line, position));
   }
 
   return (
-    <SectionCard title={t('fields.polyline')}>
+    <SectionCard title={t('fields.polyline')} action={<TrackLoader onLoad={loadTrack} />}>
       <Group gap="xs" mb="xs" data-path="polyline">
         <SegmentedControl
           aria-label={t('course.clickMode')}

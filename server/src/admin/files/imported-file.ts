@@ -1,8 +1,6 @@
 import { bodyLimit } from 'hono/body-limit';
 import { createFileTooLargeError } from './errors.ts';
-import { BYTES_PER_MEGABYTE, MAX_IMPORT_MEGABYTES, MULTIPART_OVERHEAD_BYTES } from './limits.ts';
-
-const MAX_IMPORT_BYTES = MAX_IMPORT_MEGABYTES * BYTES_PER_MEGABYTE;
+import { MAX_IMPORT_BYTES, MULTIPART_OVERHEAD_BYTES } from './limits.ts';
 
 /** Refuses an oversized spreadsheet or track before its body is buffered. */
 export const limitImportBody = bodyLimit({

@@ -45,7 +45,7 @@ function createEventColumns(language: StaffLanguage, venues: VenueIndex): Column
       (event) => event.description,
     ),
     ...createTextColumns<EventFields>(
-      { key: 'sourceNote', title: { ja: '出典', en: 'Source' }, aliases: ['情報源', '情報提供'] },
+      { key: 'sourceNote', title: { ja: '情報の出典', en: 'Source' }, aliases: ['出典', '情報源', '情報提供'] },
       (event) => event.sourceNote,
     ),
   ];

@@ -57,7 +57,7 @@ export const FORMAT_HINTS = {
     en: `Enter one of these: ${labels.map((label) => label.en).join(', ')}.`,
   }),
   openingHours: {
-    ja: '「毎日 9:00-17:00」「4/1-9/30 月-金 9:00-18:00」のように、曜日と時間を入力してください。文章は「営業時間の補足」に入れてください。',
+    ja: '「毎日 9:00-17:00」「4/1-9/30 月-金 9:00-18:00」のように、曜日と時間を入力してください。文章は「時間の補足」に入れてください。',
     en: 'Enter days and times, such as "Daily 9:00-17:00" or "4/1-9/30 Mon-Fri 9:00-18:00". Other text belongs in the hours note.',
   },
   closures: {

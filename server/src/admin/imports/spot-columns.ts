@@ -65,7 +65,7 @@ const DESCRIPTION_COLUMNS: Column<SpotFields>[] = [
 
 const ESSENTIALS_COLUMNS: Column<SpotFields>[] = [
   ...createTextColumns<SpotFields>(
-    { key: 'hoursNote', title: { ja: '営業時間の補足', en: 'Hours note' }, aliases: ['利用可能日時特記事項'] },
+    { key: 'hoursNote', title: { ja: '時間の補足', en: 'Hours note' }, aliases: ['利用可能日時特記事項'] },
     (spot) => spot.hoursNote,
   ),
   ...createTextColumns<SpotFields>(

@@ -15,14 +15,14 @@ export const CITY_TERMS: Terms<City> = {
 };
 
 export const GENRE_TERMS: Terms<Genre> = {
-  sight: { ja: '観光名所', en: 'Sights', synonyms: ['観光', '名所', '観光施設', '史跡', '博物館', '美術館'] },
+  sight: { ja: '観光名所', en: 'Sight', synonyms: ['観光', '名所', '観光施設', '史跡', '博物館', '美術館'] },
   shrine_temple: {
-    ja: '神社・寺',
-    en: 'Shrines & temples',
-    synonyms: ['神社', '寺', '寺院', '寺社', '社寺', '神社仏閣', '神社・寺院', '神社・お寺'],
+    ja: '神社・お寺',
+    en: 'Shrine / temple',
+    synonyms: ['神社', '寺', '寺院', '寺社', '社寺', '神社仏閣', '神社・寺院', '神社・寺'],
   },
   food: { ja: 'グルメ', en: 'Food', synonyms: ['飲食', '飲食店', '食事', 'レストラン', 'カフェ'] },
-  shop: { ja: 'ショップ', en: 'Shops', synonyms: ['買い物', 'お買い物', 'ショッピング', '土産', 'お土産', 'Shopping'] },
+  shop: { ja: '買い物', en: 'Shop', synonyms: ['ショップ', 'お買い物', 'ショッピング', '土産', 'お土産', 'Shopping'] },
   onsen: { ja: '温泉', en: 'Onsen', synonyms: ['Hot springs'] },
   lodging: { ja: '宿泊', en: 'Lodging', synonyms: ['宿', '宿泊施設', 'ホテル', '旅館'] },
   nature: { ja: '自然', en: 'Nature', synonyms: ['公園', '景勝地'] },
@@ -31,7 +31,7 @@ export const GENRE_TERMS: Terms<Genre> = {
 export const CLOSURE_REASON_TERMS: Terms<ClosureReason> = {
   weather: { ja: '悪天候', en: 'Weather', synonyms: ['天候', '荒天', '台風', '大雪'] },
   maintenance: { ja: '点検・工事', en: 'Maintenance', synonyms: ['点検', '工事', '改修', 'メンテナンス'] },
-  holiday: { ja: '休業日', en: 'Holiday', synonyms: ['休業', '休館', '休館日', '休日', '年末年始'] },
+  holiday: { ja: '休業日', en: 'Holiday', synonyms: ['臨時休業', '休業', '休館', '休館日', '休日', '年末年始'] },
 };
 
 export const BOOLEAN_TERMS: Terms<'true' | 'false'> = {
