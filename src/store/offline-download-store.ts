@@ -122,7 +122,11 @@ export function createOfflineDownloadStore(dependencies: OfflineDownloadStoreDep
 
       syncPhotos: createCoalescedTask(async () => {
         const { mode } = get();
-        const photoFiles = mode === 'off' ? [] : listPhotoFiles(catalog.getState().spots);
+        const { hasCache, spots } = catalog.getState();
+        // Without a catalog, every stored photo would count as unused.
+        if (!hasCache) return;
+
+        const photoFiles = mode === 'off' ? [] : listPhotoFiles(spots);
         deleteUnusedFiles('photo', photoFiles);
 
         set({ failure: null });

@@ -16,6 +16,13 @@ export function fetchImageContent(): Promise<string> {
   return Promise.resolve(WEBP_CONTENT);
 }
 
+/** A download that never finishes, and rejects when it is aborted. */
+export function waitForAbort(_url: string, signal: AbortSignal): Promise<string> {
+  return new Promise((_resolve, reject) =>
+    signal.addEventListener('abort', () => reject(new Error('Download aborted'))),
+  );
+}
+
 export function createFakeFiles(): FakeFiles {
   const storedUris = new Set<string>();
 
