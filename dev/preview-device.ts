@@ -1,5 +1,6 @@
 import type { Device } from '@/device/device';
 import { nativeHaptics } from '@/device/haptics';
+import { nativeKeepAwake } from '@/device/keep-awake';
 import { nativeLocale } from '@/device/locale';
 import { nativeStorage } from '@/device/storage';
 
@@ -12,8 +13,10 @@ import { previewGallery } from './stand-ins/gallery';
 import { previewLinks } from './stand-ins/links';
 import { previewLocation } from './stand-ins/location';
 import { previewMaps } from './stand-ins/maps';
+import { previewMotion } from './stand-ins/motion';
 import { previewNetwork } from './stand-ins/network';
 import { previewRandom } from './stand-ins/random';
+import { previewScreenReader } from './stand-ins/screen-reader';
 import { previewSecureStorage } from './stand-ins/secure-storage';
 import { previewSharing } from './stand-ins/sharing';
 import { previewSocialAuth } from './stand-ins/social-auth';
@@ -28,12 +31,15 @@ export const previewDevice: Device = {
   files: previewFiles,
   gallery: previewGallery,
   haptics: nativeHaptics,
+  keepAwake: nativeKeepAwake,
   links: previewLinks,
   locale: nativeLocale,
   location: previewLocation,
   maps: previewMaps,
+  motion: previewMotion,
   network: previewNetwork,
   random: previewRandom,
+  screenReader: previewScreenReader,
   secureStorage: previewSecureStorage,
   sharing: previewSharing,
   socialAuth: previewSocialAuth,

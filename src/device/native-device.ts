@@ -6,12 +6,15 @@ import { nativeDialogs } from '@/device/dialogs';
 import { nativeFiles } from '@/device/files';
 import { nativeGallery } from '@/device/gallery';
 import { nativeHaptics } from '@/device/haptics';
+import { nativeKeepAwake } from '@/device/keep-awake';
 import { nativeLinks } from '@/device/links';
 import { nativeLocale } from '@/device/locale';
 import { nativeLocation } from '@/device/location';
 import { nativeMaps } from '@/device/maps';
+import { nativeMotion } from '@/device/motion';
 import { nativeNetwork } from '@/device/network';
 import { nativeRandom } from '@/device/random';
+import { nativeScreenReader } from '@/device/screen-reader';
 import { nativeSecureStorage } from '@/device/secure-storage';
 import { nativeSharing } from '@/device/sharing';
 import { nativeSocialAuth } from '@/device/social-auth';
@@ -26,12 +29,15 @@ export const nativeDevice: Device = {
   files: nativeFiles,
   gallery: nativeGallery,
   haptics: nativeHaptics,
+  keepAwake: nativeKeepAwake,
   links: nativeLinks,
   locale: nativeLocale,
   location: nativeLocation,
   maps: nativeMaps,
+  motion: nativeMotion,
   network: nativeNetwork,
   random: nativeRandom,
+  screenReader: nativeScreenReader,
   secureStorage: nativeSecureStorage,
   sharing: nativeSharing,
   socialAuth: nativeSocialAuth,
