@@ -4,6 +4,7 @@ import type { i18n as I18n } from 'i18next';
 import type { Device } from '@/device/device';
 import { createI18n } from '@/i18n/create-i18n';
 import { getPreferredLanguage } from '@/lib/taxonomy';
+import { type ArSettingsStore, createArSettingsStore } from '@/store/ar-settings-store';
 import { type ClockStore, createClockStore } from '@/store/clock-store';
 import { type CourseProgressStore, createCourseProgressStore } from '@/store/course-progress-store';
 import { createDataStores, type DataStores } from '@/store/create-data-stores';
@@ -25,6 +26,7 @@ export type AppStores = DataStores & {
   clock: ClockStore;
   position: PositionStore;
   courseProgress: CourseProgressStore;
+  arSettings: ArSettingsStore;
 };
 
 /** Builds all app state. Calling it again with the same device is equivalent to restarting the app. */
@@ -45,5 +47,6 @@ export function createAppStores({ device, apiBaseUrl, httpAdapter }: AppDependen
     clock: createClockStore(),
     position: createPositionStore(device),
     courseProgress: createCourseProgressStore(device),
+    arSettings: createArSettingsStore(device),
   };
 }
