@@ -46,5 +46,6 @@ export async function downloadExport(collection: SpreadsheetCollection, format: 
 }
 
 export function analyzeTrack(file: File): Promise<Track> {
-  return getResponseData(apiClient.POST('/admin/tracks', createFileBody(file)));
+  // openapi-fetch widens the [longitude, latitude] tuples of a response to arrays.
+  return getResponseData(apiClient.POST('/admin/tracks', createFileBody(file))) as Promise<Track>;
 }
