@@ -1,7 +1,9 @@
 import {
   fitCamera,
+  getLocationZoom,
   getScaleBar,
   isRedrawDue,
+  NO_INSETS,
   panCamera,
   SCHEMATIC_BOUNDS,
   toScreenPoint,
@@ -11,7 +13,6 @@ import { getZoom, projectCoordinates } from '@/lib/map-projection';
 
 const viewport = { width: 400, height: 800 };
 const camera = { x: 0, y: 0, metersPerPoint: 10 };
-const NO_INSETS = { top: 0, bottom: 0 };
 const IZUMO = { lat: 35.36, lng: 132.75 };
 const YONAGO = { lat: 35.42, lng: 133.33 };
 
@@ -70,6 +71,16 @@ describe('isRedrawDue', () => {
     ['zooming in by one level', { metersPerPoint: 5 }, true],
   ])('after %s (%j) returns %s', (_, change, expected) => {
     expect(isRedrawDue({ ...camera, ...change }, camera)).toBe(expected);
+  });
+});
+
+describe('getLocationZoom', () => {
+  it('returns street zoom when the landmarks are within 100 m', () => {
+    expect(getLocationZoom(IZUMO, [{ ...IZUMO, lat: IZUMO.lat + 0.0009 }])).toBe(14);
+  });
+
+  it('returns zoom level 9 when the only landmark is 50 km away', () => {
+    expect(getLocationZoom(IZUMO, [YONAGO])).toBe(9);
   });
 });
 

@@ -1,7 +1,10 @@
 import type { CameraTarget, MapInsets } from '@/device/maps';
+import { clampNumber } from '@/lib/clamp';
+import { getDistanceMeters, sortByDistance, type Coordinates } from '@/lib/geo';
 import {
   getBounds,
   getMetersPerPoint,
+  getZoom,
   projectCoordinates,
   type Bounds,
   type Point,
@@ -27,16 +30,16 @@ const MAX_METERS_PER_POINT = getMetersPerPoint(7.8);
 const REDRAW_SCALE_RANGE = { min: 0.9, max: 1.5 };
 const MAX_SCALE_BAR_WIDTH = 80;
 
+/** A location map zooms out until this many landmarks are within this radius, in points. */
+const LOCATION_LANDMARK_COUNT = 5;
+const LOCATION_LANDMARK_RADIUS = 90;
+const LOCATION_ZOOM_RANGE = { min: 9, max: 14 };
+
 /** The part of the map plane that the schematic covers in detail. Gestures keep the camera inside it. */
 export const SCHEMATIC_BOUNDS: Bounds = getBounds([
   projectCoordinates({ lat: 35.1, lng: 132.45 }),
   projectCoordinates({ lat: 35.7, lng: 133.6 }),
 ]);
-
-function clampNumber(value: number, min: number, max: number): number {
-  'worklet';
-  return Math.min(Math.max(value, min), max);
-}
 
 export function toScreenPoint(point: Point, camera: MapCamera, viewport: Size): Point {
   'worklet';
@@ -78,7 +81,7 @@ export function isRedrawDue(camera: MapCamera, drawnCamera: MapCamera): boolean 
 /** Returns the camera that centres `target` in the part of the viewport that `insets` leave uncovered. */
 export function fitCamera(target: CameraTarget, viewport: Size, insets: MapInsets): MapCamera {
   const { left, top, right, bottom } = getBounds(target.coordinates.map(projectCoordinates));
-  const availableWidth = Math.max(1, viewport.width - 2 * FIT_PADDING);
+  const availableWidth = Math.max(1, viewport.width - 2 * (target.sidePadding ?? FIT_PADDING));
   const availableHeight = Math.max(1, viewport.height - insets.top - insets.bottom - 2 * FIT_PADDING);
   const metersPerPoint = clampNumber(
     Math.max((right - left) / availableWidth, (bottom - top) / availableHeight),
@@ -91,6 +94,13 @@ export function fitCamera(target: CameraTarget, viewport: Size, insets: MapInset
     y: (top + bottom) / 2 + ((insets.bottom - insets.top) / 2) * metersPerPoint,
     metersPerPoint,
   };
+}
+
+/** Returns the zoom level for a small map of `center`: streets in a town, and the surroundings of a remote spot. */
+export function getLocationZoom(center: Coordinates, landmarks: readonly Coordinates[]): number {
+  const farthestLandmark = sortByDistance(landmarks, center).slice(0, LOCATION_LANDMARK_COUNT).at(-1) ?? center;
+  const zoom = getZoom(getDistanceMeters(center, farthestLandmark) / LOCATION_LANDMARK_RADIUS);
+  return clampNumber(zoom, LOCATION_ZOOM_RANGE.min, LOCATION_ZOOM_RANGE.max);
 }
 
 /** Returns the longest distance of 1, 2 or 5 times a power of ten that fits the scale bar, and its width in points. */
