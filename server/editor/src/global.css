@@ -6,9 +6,22 @@
   scroll-padding-top: calc(var(--kumoji-header-height) + 16px);
 }
 
+/* The build compiles light-dark() for older browsers, and needs literal color-scheme values to do so. */
+:root[data-mantine-color-scheme='light'] {
+  color-scheme: light;
+}
+
+:root[data-mantine-color-scheme='dark'] {
+  color-scheme: dark;
+}
+
 body {
   background: var(--kumoji-page);
   font-size: var(--mantine-font-size-sm);
+}
+
+.mantine-Text-root:lang(ja) {
+  word-break: auto-phrase;
 }
 
 .lucide {

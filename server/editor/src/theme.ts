@@ -152,7 +152,10 @@ export function createEditorTheme(t: TFunction): MantineThemeOverride {
       NavLink: { defaultProps: { bdrs: 6, px: 8 }, styles: { label: { fontWeight: 600 } } },
       Notification: { defaultProps: { withBorder: true, closeButtonProps } },
       Select: { defaultProps: { clearSectionMode: 'clear', clearButtonProps: { 'aria-label': t('common.clear') } } },
-      Switch: { defaultProps: { withThumbIndicator: false }, styles: { label: { fontWeight: 700 } } },
+      Switch: {
+        defaultProps: { withThumbIndicator: false },
+        styles: { label: { fontSize: 14, fontWeight: 700 }, description: { fontSize: 12 } },
+      },
       Table: {
         defaultProps: { borderColor: getColor('divider'), highlightOnHoverColor: getColor('page') },
         styles: { th: { color: getColor('neutral'), fontSize: 12, fontWeight: 600 } },

@@ -1,0 +1,61 @@
+import { randomUUID } from 'node:crypto';
+
+import { createEditorApi, createToken, type EditorApi } from './editor-api';
+import { createEditorPage, type EditorPage } from './editor-page';
+import { test as appTest, expect } from './fixtures';
+import { createPreviewApp, type PreviewApp } from './preview-app';
+import type { Page } from '@playwright/test';
+
+export const DESKTOP_VIEWPORT = { width: 1440, height: 900 };
+const PHONE_VIEWPORT = { width: 390, height: 844 };
+
+export type EditorFixtures = {
+  /** Unique to the test. Items whose names contain it are retired afterwards. */
+  suffix: string;
+  /** An administrator account that only this test uses. */
+  staffMember: { id: string; email: string };
+  /** The editor in `page`, signed in as `staffMember`. */
+  editor: EditorPage;
+  /** The editor API, as another staff member. */
+  api: EditorApi;
+};
+
+type VisitorFixtures = {
+  /** The app, in a second page at phone size. */
+  visitor: PreviewApp & { page: Page };
+};
+
+export const test = appTest.extend<EditorFixtures & VisitorFixtures, { administratorToken: string }>({
+  viewport: DESKTOP_VIEWPORT,
+
+  administratorToken: [async ({}, provide) => provide(await createToken('admin@example.test')), { scope: 'worker' }],
+
+  suffix: ({}, provide) => provide(randomUUID().slice(0, 8)),
+
+  api: async ({ administratorToken, suffix }, provide) => {
+    const api = createEditorApi(administratorToken, suffix);
+    await provide(api);
+    await api.retireItems();
+  },
+
+  staffMember: async ({ api, suffix }, provide) => {
+    const email = `staff-${suffix}@example.test`;
+    const { id } = await api.sendRequest<{ id: string }>('POST', '/staff', { email, role: 'admin' });
+    await provide({ id, email });
+    await api.sendRequest('DELETE', `/staff/${id}`);
+  },
+
+  editor: async ({ page, language, staffMember }, provide) => {
+    const editor = createEditorPage(page, language);
+    await editor.createSession(await createToken(staffMember.email));
+    await provide(editor);
+  },
+
+  visitor: async ({ context }, provide) => {
+    const page = await context.newPage();
+    await page.setViewportSize(PHONE_VIEWPORT);
+    await provide({ ...createPreviewApp(page), page });
+  },
+});
+
+export { expect };
