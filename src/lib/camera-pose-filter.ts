@@ -1,41 +1,58 @@
-import { OneEuroFilter } from '1eurofilter';
-
 import type { CameraPose, CameraPoseSample } from '@/lib/camera-pose';
 import { getSignedAngleDegrees, normalizeDegrees } from '@/lib/geo';
 
 export const SAMPLE_INTERVAL_MS = 33;
 
 /** The cutoff frequency at rest. A lower one removes more jitter. */
-const MIN_CUTOFF_HZ = 0.15;
-/** The rise of the cutoff frequency per degree per second. A higher one removes more lag. */
-const SPEED_COEFFICIENT = 0.008;
-/** No hand turns this far between two samples; Euler angles near gimbal lock do. */
+const MIN_CUTOFF_HZ = 0.08;
+/** The lag that raises the cutoff frequency by 1 Hz. A lower one follows a turn more closely. */
+const REFERENCE_LAG_DEGREES = 4.5;
+/** Smooths the measured lag, so that noise doesn't count as a turn. */
+const LAG_CUTOFF_HZ = 1.5;
+/** A hand doesn't turn this far between two samples; Euler angles near gimbal lock do. */
 const MAX_HEADING_STEP_DEGREES = 45;
 
-function createAngleFilter(): OneEuroFilter {
-  return new OneEuroFilter(1000 / SAMPLE_INTERVAL_MS, MIN_CUTOFF_HZ, SPEED_COEFFICIENT);
+function getSmoothingFactor(cutoffHz: number, elapsedSeconds: number): number {
+  return 1 - Math.exp(-2 * Math.PI * cutoffHz * elapsedSeconds);
+}
+
+/**
+ * A low-pass filter whose cutoff frequency rises as its output lags its input, like the One Euro filter.
+ * The rise is quadratic: with One Euro's linear one, a tuning that removes as much jitter settles too slowly.
+ */
+function createAngleFilter(): (sampleDegrees: number, timestampSeconds: number) => number {
+  let previous: { degrees: number; timestampSeconds: number } | undefined;
+  let lagDegrees = 0;
+
+  return (sampleDegrees, timestampSeconds) => {
+    previous ??= { degrees: sampleDegrees, timestampSeconds };
+    const elapsedSeconds = Math.max(0, timestampSeconds - previous.timestampSeconds);
+    const errorDegrees = getSignedAngleDegrees(previous.degrees, sampleDegrees);
+    lagDegrees += (errorDegrees - lagDegrees) * getSmoothingFactor(LAG_CUTOFF_HZ, elapsedSeconds);
+
+    const cutoffHz = MIN_CUTOFF_HZ + (lagDegrees / REFERENCE_LAG_DEGREES) ** 2;
+    const degrees = previous.degrees + errorDegrees * getSmoothingFactor(cutoffHz, elapsedSeconds);
+    previous = { degrees, timestampSeconds };
+    return degrees;
+  };
 }
 
 /** Returns a function that smooths consecutive samples. It returns null for a sample that is NaN or an outlier. */
 export function createCameraPoseFilter(): (sample: CameraPoseSample) => CameraPose | null {
-  const headingFilter = createAngleFilter();
-  const pitchFilter = createAngleFilter();
-  let previousSampleDegrees: number | undefined;
-  // Not wrapped to [0, 360), so that the filter sees no discontinuity at north.
-  let filteredDegrees = 0;
+  const filterHeading = createAngleFilter();
+  const filterPitch = createAngleFilter();
+  let previousHeadingDegrees: number | undefined;
 
   return ({ headingDegrees, pitchDegrees, timestampSeconds }) => {
     if (Number.isNaN(headingDegrees) || Number.isNaN(pitchDegrees)) return null;
 
-    const stepDegrees = getSignedAngleDegrees(previousSampleDegrees ?? headingDegrees, headingDegrees);
-    previousSampleDegrees = headingDegrees;
+    const stepDegrees = getSignedAngleDegrees(previousHeadingDegrees ?? headingDegrees, headingDegrees);
+    previousHeadingDegrees = headingDegrees;
     if (Math.abs(stepDegrees) > MAX_HEADING_STEP_DEGREES) return null;
 
-    const unwrappedDegrees = filteredDegrees + getSignedAngleDegrees(filteredDegrees, headingDegrees);
-    filteredDegrees = headingFilter.filter(unwrappedDegrees, timestampSeconds);
     return {
-      headingDegrees: normalizeDegrees(filteredDegrees),
-      pitchDegrees: pitchFilter.filter(pitchDegrees, timestampSeconds),
+      headingDegrees: normalizeDegrees(filterHeading(headingDegrees, timestampSeconds)),
+      pitchDegrees: filterPitch(pitchDegrees, timestampSeconds),
     };
   };
 }
