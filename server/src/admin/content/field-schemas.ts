@@ -27,9 +27,13 @@ function normalizeWidth(value: unknown): unknown {
 }
 
 // Number('') is 0, so z.coerce would place a spot with empty coordinates at 0, 0.
-function convertDecimalText(value: unknown): unknown {
+function convertDecimalText(value: unknown, context: z.RefinementCtx): unknown {
   const text = normalizeWidth(value);
-  return typeof text === 'string' && /^[+-]?\d+(\.\d+)?$/.test(text) ? Number(text) : value;
+  if (typeof text !== 'string') return value;
+  if (/^[+-]?\d+(\.\d+)?$/.test(text)) return Number(text);
+  const message = { ja: '数字で入力してください。', en: 'Enter a number.' };
+  context.addIssue({ code: 'custom', params: { message } });
+  return z.NEVER;
 }
 
 /** Lets schema also accept its number as text, in full-width or half-width digits. */

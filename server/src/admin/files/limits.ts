@@ -4,6 +4,7 @@ export const BYTES_PER_MEGABYTE = 1024 * 1024;
 export const MAX_IMPORT_MEGABYTES = 10;
 export const MAX_IMPORT_BYTES = MAX_IMPORT_MEGABYTES * BYTES_PER_MEGABYTE;
 export const MAX_EXPANDED_WORKBOOK_MEGABYTES = 100;
+export const MAX_WORKBOOK_CELL_COUNT = 5_000_000;
 export const MAX_ROW_COUNT = 10_000;
 export const MAX_COLUMN_COUNT = 200;
 /** The header and the title rows above it. */

@@ -6,6 +6,12 @@ export function getColumnLetter(columnIndex: number): string {
   return prefix + String.fromCharCode('A'.charCodeAt(0) + (columnIndex % ALPHABET_LENGTH));
 }
 
+/** Returns the one-based number of a column: 1 for A, 27 for AA. */
+export function getColumnNumber(columnLetter: string): number {
+  const digits = columnLetter.split('').map((letter) => letter.charCodeAt(0) - 'A'.charCodeAt(0) + 1);
+  return digits.reduce((columnNumber, digit) => columnNumber * ALPHABET_LENGTH + digit, 0);
+}
+
 // Applying NFC to the whole text would also replace variant kanji, such as U+FA19 in the names of shrines.
 function composeMarks(text: string): string {
   return text.replace(/\P{Mark}\p{Mark}+/gu, (letter) => letter.normalize('NFC'));

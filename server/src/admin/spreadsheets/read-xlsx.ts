@@ -1,26 +1,11 @@
-import { finished } from 'node:stream/promises';
 import readExcelFile from 'read-excel-file/universal';
-import yauzl from 'yauzl';
 import { ApiError } from '../../http/api-error.ts';
-import { createContentTooLargeError } from '../files/errors.ts';
-import { BYTES_PER_MEGABYTE, MAX_EXPANDED_WORKBOOK_MEGABYTES } from '../files/limits.ts';
 import { createUnreadableSpreadsheetError } from './errors.ts';
+import { assertWorkbookSize } from './workbook-size.ts';
 
 const MS_PER_MINUTE = 60_000;
 /** Excel stores a time without a date as an instant at its epoch, which is in 1899 or 1904. */
 const LAST_EPOCH_YEAR = 1904;
-
-async function assertExpandedSize(bytes: Uint8Array): Promise<void> {
-  const archive = await yauzl.fromBufferPromise(Buffer.from(bytes));
-  let expandedByteCount = 0;
-  for await (const entry of archive.eachEntry()) {
-    expandedByteCount += entry.uncompressedSize;
-    if (expandedByteCount > MAX_EXPANDED_WORKBOOK_MEGABYTES * BYTES_PER_MEGABYTE) throw createContentTooLargeError();
-    // The stream fails as soon as the entry exceeds its declared size.
-    const stream = await archive.openReadStreamPromise(entry);
-    await finished(stream.resume());
-  }
-}
 
 /** Returns YYYY-MM-DD, or HH:mm for a time without a date. */
 function formatDateValue(value: Date): string {
@@ -33,7 +18,7 @@ function formatDateValue(value: Date): string {
 /** Returns the rows of each worksheet as text, blank rows included. */
 export async function readXlsx(bytes: Uint8Array): Promise<{ name: string; records: string[][] }[]> {
   try {
-    await assertExpandedSize(bytes);
+    await assertWorkbookSize(bytes);
     const worksheets = await readExcelFile(new Blob([Buffer.from(bytes)]));
     return worksheets.map(({ sheet, data }) => ({
       name: sheet,
