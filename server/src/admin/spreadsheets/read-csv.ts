@@ -2,7 +2,8 @@ import { isUtf8 } from 'node:buffer';
 import { CsvError, parse, type Options } from 'csv-parse/sync';
 import { countBy, maxBy } from 'es-toolkit';
 import { decodeText } from '../files/decode-text.ts';
-import { createUnclosedQuoteError, createUnreadableSpreadsheetError } from './errors.ts';
+import { MAX_WORKSHEET_ROW_COUNT } from '../files/limits.ts';
+import { createTooManyRowsError, createUnclosedQuoteError, createUnreadableSpreadsheetError } from './errors.ts';
 
 const DELIMITERS = [',', '\t', ';'] as const;
 const SAMPLE_RECORD_COUNT = 50;
@@ -24,16 +25,29 @@ function getDelimiterScore(text: string, delimiter: string): number {
   return Math.max(0, ...recordCounts.map(([cellCount, recordCount]) => recordCount - 1 / Number(cellCount)));
 }
 
+/** Stops at the row limit, so that a long file is refused without being parsed to its end. */
+function parseRecords(text: string, delimiter: string): string[][] {
+  let filledRowCount = 0;
+  function countRecord(record: string[]): string[] {
+    if (record.some((cell) => cell.trim())) filledRowCount += 1;
+    if (filledRowCount > MAX_WORKSHEET_ROW_COUNT) throw createTooManyRowsError();
+    return record;
+  }
+
+  try {
+    return parse(text, { ...CSV_OPTIONS, delimiter, on_record: countRecord });
+  } catch (error) {
+    if (!(error instanceof CsvError)) throw error;
+    const isUnclosedQuote = error.code === 'CSV_QUOTE_NOT_CLOSED';
+    throw isUnclosedQuote ? createUnclosedQuoteError(Number(error.records) + 1) : createUnreadableSpreadsheetError();
+  }
+}
+
 /** Returns one record for each row that a spreadsheet program would show, blank rows included. */
 export function readCsv(bytes: Uint8Array): string[][] {
-  const text = decodeText(bytes);
+  const text = decodeText(bytes).trimEnd();
   const isBinary = !isUtf8(bytes) && text.includes('\0');
   if (isBinary) throw createUnreadableSpreadsheetError();
   const delimiter = maxBy(DELIMITERS, (candidate) => getDelimiterScore(text, candidate));
-  try {
-    return parse(text, { ...CSV_OPTIONS, delimiter });
-  } catch (error) {
-    const isUnclosedQuote = error instanceof CsvError && error.code === 'CSV_QUOTE_NOT_CLOSED';
-    throw isUnclosedQuote ? createUnclosedQuoteError(Number(error.records) + 1) : createUnreadableSpreadsheetError();
-  }
+  return parseRecords(text, delimiter);
 }

@@ -1,6 +1,6 @@
 import { sumBy } from 'es-toolkit';
 import { createContentTooLargeError } from '../files/errors.ts';
-import { MAX_COLUMN_COUNT, MAX_HEADER_ROW_COUNT, MAX_ROW_COUNT } from '../files/limits.ts';
+import { MAX_COLUMN_COUNT, MAX_WORKSHEET_ROW_COUNT } from '../files/limits.ts';
 import { normalizeCellText } from './cell-text.ts';
 import { createTooManyColumnsError, createTooManyRowsError } from './errors.ts';
 import { readCsv } from './read-csv.ts';
@@ -22,7 +22,7 @@ function getFilledRows(records: string[][]): WorksheetRow[] {
     const cells = record.map(normalizeCellText);
     if (cells.findLastIndex(Boolean) >= MAX_COLUMN_COUNT) throw createTooManyColumnsError();
     if (cells.some(Boolean)) rows.push({ rowNumber: index + 1, cells: cells.slice(0, MAX_COLUMN_COUNT) });
-    if (rows.length > MAX_HEADER_ROW_COUNT + MAX_ROW_COUNT) throw createTooManyRowsError();
+    if (rows.length > MAX_WORKSHEET_ROW_COUNT) throw createTooManyRowsError();
   }
   return rows;
 }
