@@ -1,17 +1,18 @@
 import type { GalleryCapability } from '@/device/gallery';
 
 import { previewControls } from '../preview-controls';
+import { createPreviewPermission } from './permission';
+
+const { requestPermission } = createPreviewPermission('gallery');
 
 export const previewGallery: GalleryCapability = {
-  async requestWritePermission() {
-    return previewControls.getState().permissions.gallery !== 'denied';
-  },
+  requestWritePermission: async () => (await requestPermission()) === 'granted',
 
-  async saveImage(fileUri) {
+  saveImage(fileUri) {
     const { isDiskFull, galleryImages } = previewControls.getState();
-    if (isDiskFull) {
-      throw new Error('Cannot save the image: isDiskFull is true');
-    }
+    if (isDiskFull) return Promise.reject(new Error('saveImage failed: isDiskFull is true'));
+
     previewControls.setState({ galleryImages: [...galleryImages, fileUri] });
+    return Promise.resolve();
   },
 };

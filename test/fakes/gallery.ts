@@ -3,9 +3,10 @@ import type { GalleryCapability } from '@/device/gallery';
 export function createFakeGallery() {
   const savedUris: string[] = [];
   const capability = {
-    requestWritePermission: jest.fn(async () => true),
-    saveImage: jest.fn(async (fileUri: string) => {
+    requestWritePermission: jest.fn(() => Promise.resolve(true)),
+    saveImage: jest.fn((fileUri: string) => {
       savedUris.push(fileUri);
+      return Promise.resolve();
     }),
   } satisfies GalleryCapability;
 

@@ -5,11 +5,11 @@ export function createFakeViewCapture() {
   /** Captures that have not been deleted. */
   const temporaryUris = new Set<string>();
   const capability = {
-    captureJpeg: jest.fn(async () => {
+    captureJpeg: jest.fn(() => {
       captureCount += 1;
       const fileUri = `file:///tmp/capture-${captureCount}.jpg`;
       temporaryUris.add(fileUri);
-      return fileUri;
+      return Promise.resolve(fileUri);
     }),
     deleteCapture(fileUri: string) {
       temporaryUris.delete(fileUri);

@@ -81,7 +81,7 @@ export function FrameCamera({ frame, settings, onSelectFrame, onCapture }: Frame
           )}
         </Viewfinder>
       )}
-      <FrameStrip selectedFrameId={frame.id} disabled={isShutterBusy} onSelect={onSelectFrame} />
+      <FrameStrip selectedFrame={frame} disabled={isShutterBusy} onSelect={onSelectFrame} />
       <XStack alignItems="center" justifyContent="space-around" paddingHorizontal="$pageInset" paddingBottom={4}>
         <TimerButton {...buttonProps} />
         <ShutterButton status={shutter.status} onPress={shutter.pressShutter} />

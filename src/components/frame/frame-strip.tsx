@@ -12,14 +12,25 @@ import { useLanguage } from '@/hooks/use-language';
 import { fitFrame } from '@/lib/frame-geometry';
 import { getLocalizedText } from '@/lib/localized-text';
 import { PAGE_INSET } from '@/lib/theme';
+import type { Frame } from '@/services/api-types';
 
-const CELL_SIZE = 64;
 const MAX_THUMBNAIL_SIZE = { width: 56, height: 56 };
+const THUMBNAIL_GAP = 12;
 
-type FrameStripProps = { selectedFrameId: string; disabled: boolean; onSelect: (frameId: string) => void };
+function getCellWidth(frame: Frame): number {
+  return fitFrame(frame.orientation, MAX_THUMBNAIL_SIZE).width + THUMBNAIL_GAP;
+}
+
+function getCellCenterX(frames: Frame[], targetFrame: Frame): number {
+  const precedingFrames = frames.slice(0, frames.indexOf(targetFrame));
+  const cellStartX = precedingFrames.reduce((sum, frame) => sum + getCellWidth(frame), PAGE_INSET);
+  return cellStartX + getCellWidth(targetFrame) / 2;
+}
+
+type FrameStripProps = { selectedFrame: Frame; disabled: boolean; onSelect: (frameId: string) => void };
 
 /** Changes the frame without leaving the camera, and keeps the selected thumbnail centered. */
-export function FrameStrip({ selectedFrameId, disabled, onSelect }: FrameStripProps): ReactElement {
+export function FrameStrip({ selectedFrame, disabled, onSelect }: FrameStripProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const { haptics } = useDevice();
@@ -27,16 +38,14 @@ export function FrameStrip({ selectedFrameId, disabled, onSelect }: FrameStripPr
   const { width: windowWidth } = useWindowDimensions();
   const scrollRef = useRef<ScrollViewInstance>(null);
 
-  function centerFrame(frameId: string, { animated }: { animated: boolean }): void {
-    const frameIndex = frames.findIndex(({ id }) => id === frameId);
-    const cellCenterX = PAGE_INSET + (frameIndex + 0.5) * CELL_SIZE;
-    scrollRef.current?.scrollTo({ x: Math.max(0, cellCenterX - windowWidth / 2), animated });
+  function centerFrame(frame: Frame, { animated }: { animated: boolean }): void {
+    scrollRef.current?.scrollTo({ x: Math.max(0, getCellCenterX(frames, frame) - windowWidth / 2), animated });
   }
 
-  function selectFrame(frameId: string): void {
+  function selectFrame(frame: Frame): void {
     haptics.playSelection();
-    centerFrame(frameId, { animated: true });
-    onSelect(frameId);
+    centerFrame(frame, { animated: true });
+    onSelect(frame.id);
   }
 
   return (
@@ -48,26 +57,25 @@ export function FrameStrip({ selectedFrameId, disabled, onSelect }: FrameStripPr
       showsHorizontalScrollIndicator={false}
       style={{ flexGrow: 0, flexShrink: 0, opacity: disabled ? DISABLED_OPACITY : 1 }}
       contentContainerStyle={{ flexGrow: 1, justifyContent: 'center', padding: PAGE_INSET }}
-      onContentSizeChange={() => centerFrame(selectedFrameId, { animated: false })}
+      onContentSizeChange={() => centerFrame(selectedFrame, { animated: false })}
     >
       {frames.map((frame) => (
         <Pressable
           key={frame.id}
           role="radio"
-          aria-checked={frame.id === selectedFrameId}
+          aria-checked={frame === selectedFrame}
           aria-label={getLocalizedText(frame.name, language)}
           disabled={disabled}
-          width={CELL_SIZE}
-          height={CELL_SIZE}
+          width={getCellWidth(frame)}
           alignItems="center"
           justifyContent="center"
-          onPress={() => selectFrame(frame.id)}
+          onPress={() => selectFrame(frame)}
         >
           <View
             padding={2}
             borderWidth={2}
             borderRadius={10}
-            borderColor={frame.id === selectedFrameId ? '$accent' : 'transparent'}
+            borderColor={frame === selectedFrame ? '$accent' : 'transparent'}
           >
             <FrameThumbnail frame={frame} borderRadius="$badge" {...fitFrame(frame.orientation, MAX_THUMBNAIL_SIZE)} />
           </View>

@@ -3,24 +3,32 @@ import { XStack, YStack } from '@tamagui/stacks';
 import LottieView from 'lottie-react-native';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import Animated, { FadeIn, FadeOut, useReducedMotion } from 'react-native-reanimated';
 
 import { Mascot } from '@/components/ui/mascot';
 import { Text } from '@/components/ui/text';
 import { useDevice } from '@/device/device-context';
+import { useColors } from '@/hooks/use-colors';
 import type { Fortune } from '@/lib/fortune';
 import luckyMokumo from '@assets/animations/lucky-mokumo.json';
 
 /** Plays once over its parent, unless the system asks for reduced motion. */
 export function LuckyAnimation(): ReactElement | null {
+  const { scrim } = useColors();
   const isMotionReduced = useReducedMotion();
   const [isFinished, setIsFinished] = useState(false);
 
   if (isMotionReduced || isFinished) return null;
 
   return (
-    <View testID="lucky-animation" aria-hidden position="absolute" inset={0} pointerEvents="none">
+    <Animated.View
+      testID="lucky-animation"
+      aria-hidden
+      entering={FadeIn}
+      exiting={FadeOut}
+      style={[StyleSheet.absoluteFill, { backgroundColor: scrim }]}
+    >
       <LottieView
         source={luckyMokumo}
         autoPlay
@@ -28,7 +36,7 @@ export function LuckyAnimation(): ReactElement | null {
         style={{ flex: 1 }}
         onAnimationFinish={() => setIsFinished(true)}
       />
-    </View>
+    </Animated.View>
   );
 }
 

@@ -63,7 +63,7 @@ export const frame = {
   },
   luckyTitle: 'Lucky shot!',
   fortune: {
-    luck: 'Mokumo sends good fortune your way.',
+    luck: 'Mokumo brings you good fortune.',
     encounter: 'A happy encounter is just down the road.',
     wish: 'The gods of Izumo have heard your wish.',
     food: 'Something delicious will find you today.',
