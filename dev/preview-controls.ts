@@ -39,7 +39,8 @@ const INITIAL_CONTROLS: PreviewControls = {
   apiBaseUrl: `http://${location.hostname}:3000`,
   position: POSITION_PRESETS['Izumoshi Station'],
   accuracyMeters: 10,
-  headingDegrees: 0,
+  // The spots nearest to the station lie in this direction.
+  headingDegrees: 70,
   pitchDegrees: 0,
   deviceRotation: 0,
   compassAccuracy: 3,

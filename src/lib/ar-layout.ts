@@ -28,34 +28,29 @@ export function findTargetsInRange({ items, origin, rangeKm }: ArQuery): ArTarge
   return targets.sort((first, second) => first.distanceMeters - second.distanceMeters);
 }
 
-/** For each whole degree of bearing, the angle to the closest target in one row, capped at the field of view. */
-type RowClearances = number[];
+/**
+ * Indexed by a whole degree of bearing, then by row: the angle from that bearing to the closest target in that row,
+ * capped at the field of view. It saves comparing each target with every other.
+ */
+type ClearanceTable = number[][];
 
-/** Returns the index of the row with the most clearance at `degree`; of equal rows, the lowest. */
-function findClearestRowIndex(rows: readonly RowClearances[], degree: number): number {
-  let clearestRowIndex = 0;
-  let maxClearance = 0;
-  for (let rowIndex = 0; rowIndex < rows.length; rowIndex += 1) {
-    const clearance = rows[rowIndex]?.[degree] ?? 0;
-    if (clearance <= maxClearance) continue;
-    clearestRowIndex = rowIndex;
-    maxClearance = clearance;
+/** Lowers a row's clearances on one side of a new target, up to where another of its targets is closer. */
+function reduceClearances(table: ClearanceTable, rowIndex: number, degree: number, direction: -1 | 1): void {
+  for (let offset = 1; offset <= 180; offset += 1) {
+    const clearances = table[(degree + direction * offset + 360) % 360] ?? [];
+    if ((clearances[rowIndex] ?? 0) <= offset) return;
+    clearances[rowIndex] = offset;
   }
-  return clearestRowIndex;
 }
 
-/** Records a target at `degree`, by lowering the clearances within `radiusDegrees` of it. */
-function reduceClearances(clearances: RowClearances, degree: number, radiusDegrees: number): void {
-  if (clearances[degree] === 0) return;
-  clearances[degree] = 0;
-  for (const direction of [-1, 1]) {
-    for (let offset = 1; offset < radiusDegrees; offset += 1) {
-      const neighborDegree = normalizeDegrees(degree + direction * offset);
-      // From here on, another target of the row is closer.
-      if ((clearances[neighborDegree] ?? 0) <= offset) break;
-      clearances[neighborDegree] = offset;
-    }
-  }
+/** Records a target in the row with the most clearance at `degree`, the lowest of equals, and returns its index. */
+function allocateRow(table: ClearanceTable, degree: number): number {
+  const clearances = table[degree] ?? [];
+  const rowIndex = clearances.indexOf(Math.max(...clearances));
+  clearances[rowIndex] = 0;
+  reduceClearances(table, rowIndex, degree, -1);
+  reduceClearances(table, rowIndex, degree, 1);
+  return rowIndex;
 }
 
 /**
@@ -63,12 +58,12 @@ function reduceClearances(clearances: RowClearances, degree: number, radiusDegre
  * The heading is not an input, so no target changes rows while the user pans.
  */
 export function layOutArTargets(query: ArQuery, { rowCount, fieldOfViewDegrees }: RowOptions): RowTarget[] {
-  const rows = Array.from({ length: rowCount }, () => new Array<number>(360).fill(fieldOfViewDegrees));
+  const table = Array.from({ length: 360 }, () => new Array<number>(rowCount).fill(Math.ceil(fieldOfViewDegrees)));
 
-  return findTargetsInRange(query).map(({ item, distanceMeters, bearingDegrees }) => {
-    const degree = Math.floor(bearingDegrees);
-    const rowIndex = findClearestRowIndex(rows, degree);
-    reduceClearances(rows[rowIndex] ?? [], degree, fieldOfViewDegrees);
-    return { item, distanceMeters, bearingDegrees, rowIndex };
-  });
+  return findTargetsInRange(query).map(({ item, distanceMeters, bearingDegrees }) => ({
+    item,
+    distanceMeters,
+    bearingDegrees,
+    rowIndex: allocateRow(table, Math.floor(bearingDegrees)),
+  }));
 }

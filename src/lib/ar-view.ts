@@ -23,9 +23,12 @@ function findMinimum<Item>(items: readonly Item[], getValue: (item: Item) => num
 
 /** Returns the nearest 30 targets inside the field of view, nearest first. */
 export function findVisibleTargets({ targets, headingDegrees, viewport }: ArView): RowTarget[] {
-  return targets
-    .filter(({ bearingDegrees }) => isBearingInView(bearingDegrees, headingDegrees, viewport))
-    .slice(0, MAX_VISIBLE_TARGET_COUNT);
+  const visibleTargets: RowTarget[] = [];
+  for (const target of targets) {
+    if (isBearingInView(target.bearingDegrees, headingDegrees, viewport)) visibleTargets.push(target);
+    if (visibleTargets.length === MAX_VISIBLE_TARGET_COUNT) break;
+  }
+  return visibleTargets;
 }
 
 /** True when turning `view` to `headingDegrees` leaves its visible targets as they are. */
@@ -59,16 +62,25 @@ export function selectLabels(view: ArView, getLabelWidth: (target: ArTarget) => 
   return labels;
 }
 
-/** Returns the angle, in [0, 360), through which the user turns toward `side` to face a bearing. */
-export function getTurnDegrees(bearingDegrees: number, headingDegrees: number, side: Side): number {
-  'worklet';
-  return normalizeDegrees(side === 'right' ? bearingDegrees - headingDegrees : headingDegrees - bearingDegrees);
-}
+/** Returns, for each side, the target that enters the view first when the user turns that way. */
+export function findNextTargets({ targets, headingDegrees, viewport }: ArView): Partial<Record<Side, ArTarget>> {
+  const nextTargets: Partial<Record<Side, ArTarget>> = {};
+  const halfFieldDegrees = viewport.fieldOfViewDegrees / 2;
+  let minRightDegrees = 360;
+  let minLeftDegrees = 360;
 
-/** Returns the target that enters the view first when the user turns toward `side`. */
-export function findNextTarget({ targets, headingDegrees, viewport }: ArView, side: Side): ArTarget | undefined {
-  const hiddenTargets = targets.filter(
-    ({ bearingDegrees }) => !isBearingInView(bearingDegrees, headingDegrees, viewport),
-  );
-  return findMinimum(hiddenTargets, ({ bearingDegrees }) => getTurnDegrees(bearingDegrees, headingDegrees, side));
+  for (const target of targets) {
+    const rightDegrees = normalizeDegrees(target.bearingDegrees - headingDegrees);
+    const leftDegrees = 360 - rightDegrees;
+    if (rightDegrees <= halfFieldDegrees || leftDegrees <= halfFieldDegrees) continue;
+    if (rightDegrees < minRightDegrees) {
+      nextTargets.right = target;
+      minRightDegrees = rightDegrees;
+    }
+    if (leftDegrees < minLeftDegrees) {
+      nextTargets.left = target;
+      minLeftDegrees = leftDegrees;
+    }
+  }
+  return nextTargets;
 }

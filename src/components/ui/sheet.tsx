@@ -1,4 +1,5 @@
 import { TrueSheet } from '@lodev09/react-native-true-sheet';
+import { Theme } from '@tamagui/core';
 import { XStack, YStack } from '@tamagui/stacks';
 import X from 'lucide-react-native/icons/x';
 import { type ComponentRef, type PropsWithChildren, type ReactElement, useEffect, useRef, useState } from 'react';
@@ -7,7 +8,7 @@ import { ScrollView } from 'react-native';
 
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
-import { useColors } from '@/hooks/use-colors';
+import { useColors, useThemeScheme } from '@/hooks/use-colors';
 import { RADII } from '@/lib/theme';
 
 type SheetProps = PropsWithChildren<{
@@ -20,6 +21,11 @@ type SheetProps = PropsWithChildren<{
   /** Called when the user asks to close the sheet, or has dismissed it. */
   onClose: () => void;
 }>;
+
+/** A sheet is presented outside its screen's views, so it restates that screen's theme. */
+function SheetTheme({ children }: PropsWithChildren): ReactElement {
+  return <Theme name={useThemeScheme()}>{children}</Theme>;
+}
 
 /** A native bottom sheet. Its content is mounted from the time it opens until it has slid away. */
 export function Sheet({ isOpen, title, isScrollable, onOpened, onClose, children }: SheetProps): ReactElement | null {
@@ -61,14 +67,14 @@ export function Sheet({ isOpen, title, isScrollable, onOpened, onClose, children
       ref={sheetRef}
       detents={isScrollable ? [0.6, 1] : ['auto']}
       scrollableRef={isScrollable ? scrollRef : undefined}
-      header={header}
+      header={<SheetTheme>{header}</SheetTheme>}
       cornerRadius={RADII.sheet}
       backgroundColor={colors.pageBackground}
       grabberOptions={{ width: 42, height: 5, color: colors.accent, adaptive: false }}
       onDidPresent={onOpened}
       onDidDismiss={handleDismiss}
     >
-      {isScrollable ? <ScrollView ref={scrollRef}>{content}</ScrollView> : content}
+      <SheetTheme>{isScrollable ? <ScrollView ref={scrollRef}>{content}</ScrollView> : content}</SheetTheme>
     </TrueSheet>
   );
 }

@@ -1,21 +1,21 @@
 export const ar = {
-  permission: {
+  access: {
     undetermined: {
       title: 'See what’s around you',
       message: 'AR uses your camera, location and motion sensors to label nearby spots. Nothing is recorded or sent.',
     },
-    camera: {
+    cameraDenied: {
       title: 'Camera access is off',
       message: 'Allow the camera in Settings to see spots over the view in front of you.',
     },
-    location: {
+    locationDenied: {
       title: 'Location access is off',
       message: 'Allow location in Settings to see which way each spot is, and how far.',
     },
-  },
-  servicesOff: {
-    title: 'Location services are off',
-    message: 'Turn on location in your phone’s settings, then come back.',
+    servicesOff: {
+      title: 'Location services are off',
+      message: 'Turn on location in your phone’s settings, then come back.',
+    },
   },
   mode: {
     walking: 'Walking',
@@ -30,6 +30,7 @@ export const ar = {
     widen: 'Widen range',
     narrow: 'Narrow range',
   },
+  savedLocation: 'Saved location',
   allGenres: 'All spots',
   genreFilter: 'Filter by genre: {{genre}}',
   cardinal: {

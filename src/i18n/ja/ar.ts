@@ -1,24 +1,24 @@
 import type { Catalog } from '@/i18n/en';
 
 export const ar: Catalog['ar'] = {
-  permission: {
+  access: {
     undetermined: {
       title: 'かざして、まわりを見てみよう',
       message:
         'カメラ・位置情報・モーションセンサーを使って、近くのスポットを風景に重ねて表示します。録画や送信はしません。',
     },
-    camera: {
+    cameraDenied: {
       title: 'カメラが許可されていません',
       message: '目の前の風景にスポットを表示するには、設定でカメラを許可してください。',
     },
-    location: {
+    locationDenied: {
       title: '位置情報が許可されていません',
       message: 'スポットの方角と距離を表示するには、設定で位置情報を許可してください。',
     },
-  },
-  servicesOff: {
-    title: '位置情報サービスがオフです',
-    message: '端末の設定で位置情報サービスをオンにしてから、戻ってきてください。',
+    servicesOff: {
+      title: '位置情報サービスがオフです',
+      message: '端末の設定で位置情報サービスをオンにしてから、戻ってきてください。',
+    },
   },
   mode: {
     walking: '徒歩',
@@ -33,6 +33,7 @@ export const ar: Catalog['ar'] = {
     widen: '範囲を広げる',
     narrow: '範囲を狭める',
   },
+  savedLocation: '保存した場所',
   allGenres: 'すべて',
   genreFilter: 'ジャンルで絞り込む：{{genre}}',
   cardinal: {

@@ -1,23 +1,23 @@
 import type { Catalog } from '@/i18n/en';
 
 export const ar: Catalog['ar'] = {
-  permission: {
+  access: {
     undetermined: {
       title: '휴대폰을 들고 주변을 둘러보세요',
       message: '카메라, 위치, 동작 센서로 주변 명소를 풍경 위에 표시해요. 녹화하거나 전송하지 않아요.',
     },
-    camera: {
+    cameraDenied: {
       title: '카메라 권한이 꺼져 있어요',
       message: '눈앞의 풍경에 명소를 표시하려면 설정에서 카메라를 허용해 주세요.',
     },
-    location: {
+    locationDenied: {
       title: '위치 권한이 꺼져 있어요',
       message: '명소의 방향과 거리를 보려면 설정에서 위치를 허용해 주세요.',
     },
-  },
-  servicesOff: {
-    title: '위치 서비스가 꺼져 있어요',
-    message: '휴대폰 설정에서 위치 서비스를 켠 뒤 돌아와 주세요.',
+    servicesOff: {
+      title: '위치 서비스가 꺼져 있어요',
+      message: '휴대폰 설정에서 위치 서비스를 켠 뒤 돌아와 주세요.',
+    },
   },
   mode: {
     walking: '도보',
@@ -32,8 +32,9 @@ export const ar: Catalog['ar'] = {
     widen: '범위 넓히기',
     narrow: '범위 좁히기',
   },
+  savedLocation: '저장한 위치',
   allGenres: '모든 명소',
-  genreFilter: '장르로 필터: {{genre}}',
+  genreFilter: '테마 필터: {{genre}}',
   cardinal: {
     n: '북',
     e: '동',
@@ -70,7 +71,7 @@ export const ar: Catalog['ar'] = {
     title: '{{rangeKm}} km 안에 명소가 없어요',
     widen: '범위를 {{rangeKm}} km로 넓히기',
     maxRangeTitle: '{{rangeKm}} km 안에 명소가 없어요',
-    clearGenre: '모든 장르 보기',
+    clearGenre: '모든 테마 보기',
     browse: '모든 명소 둘러보기',
   },
   notice: {

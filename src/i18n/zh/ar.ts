@@ -1,23 +1,23 @@
 import type { Catalog } from '@/i18n/en';
 
 export const ar: Catalog['ar'] = {
-  permission: {
+  access: {
     undetermined: {
       title: '举起手机，看看周边',
       message: 'AR 会使用相机、位置和运动传感器，标出附近的景点。不会录制或上传任何内容。',
     },
-    camera: {
+    cameraDenied: {
       title: '相机权限未开启',
       message: '请在设置中允许使用相机，即可在眼前的风景中看到景点。',
     },
-    location: {
+    locationDenied: {
       title: '位置权限未开启',
       message: '请在设置中允许获取位置，即可查看各景点的方向和距离。',
     },
-  },
-  servicesOff: {
-    title: '定位服务已关闭',
-    message: '请在手机设置中开启定位服务，然后返回。',
+    servicesOff: {
+      title: '定位服务已关闭',
+      message: '请在手机设置中开启定位服务，然后返回。',
+    },
   },
   mode: {
     walking: '步行',
@@ -32,6 +32,7 @@ export const ar: Catalog['ar'] = {
     widen: '扩大范围',
     narrow: '缩小范围',
   },
+  savedLocation: '已保存的位置',
   allGenres: '全部景点',
   genreFilter: '按类别筛选：{{genre}}',
   cardinal: {
