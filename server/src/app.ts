@@ -1,5 +1,4 @@
 import { bodyLimit } from 'hono/body-limit';
-import { except } from 'hono/combine';
 import { createAccountRoutes } from './account/routes.ts';
 import { createAdminRoutes } from './admin/routes.ts';
 import { createAuthRoutes } from './auth/routes.ts';
@@ -32,20 +31,21 @@ export function createApp(dependencies: Dependencies): Router {
   });
 
   app.use(logRequests(dependencies.logger));
-  // The editor API accepts uploads and sets its own limits.
-  app.on(['POST', 'PUT', 'PATCH'], '*', except('/admin/*', bodyLimit({ maxSize: MAX_BODY_BYTES })));
 
+  // These routes read no body, or set their own limits for uploads.
   app.route('/', createHealthRoutes(dependencies));
   app.route('/', createCatalogRoutes(dependencies));
   app.route('/', createMediaRoutes(dependencies));
+  app.route('/', createLikeRoutes(dependencies));
+  app.route('/', createEditorRoutes(dependencies));
+  app.route('/admin', createAdminRoutes(dependencies));
+
+  app.use(bodyLimit({ maxSize: MAX_BODY_BYTES }));
   app.route('/', createAuthRoutes(dependencies));
   app.route('/', createAccountRoutes(dependencies));
   app.route('/', createSocialRoutes(dependencies));
   app.route('/', createFavoriteRoutes(dependencies));
   app.route('/', createSavedLocationRoutes(dependencies));
-  app.route('/', createLikeRoutes(dependencies));
   app.route('/', createPageRoutes(dependencies));
-  app.route('/admin', createAdminRoutes(dependencies));
-  app.route('/', createEditorRoutes(dependencies));
   return app;
 }

@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 import { runTransaction, type Database, type Transaction } from '../database/client.ts';
 import { signInCodes, users, type UserRow } from '../database/schema.ts';
 import { ApiError, createUnauthorizedError } from '../http/api-error.ts';
-import { listLikes, removeLike } from '../likes/service.ts';
+import { listLikes, prepareRemoveLike } from '../likes/service.ts';
 
 type UserChanges = Partial<Pick<UserRow, 'displayName' | 'uiLanguage' | 'socialLinked'>>;
 
@@ -41,9 +41,10 @@ export async function deleteAccount(database: Database, user: UserRow): Promise<
   await runTransaction(database, async (transaction) => {
     if (user.role === 'admin') await assertAnotherAdministratorExists(transaction, user.id);
     await lockUser(transaction, user.id);
+    const removeLike = prepareRemoveLike(transaction);
     // listLikes sorts its result, so concurrent deletions lock the counts in the same order.
     for (const target of await listLikes(transaction, user.id)) {
-      await removeLike(transaction, user.id, target);
+      await removeLike({ userId: user.id, ...target });
     }
     await transaction.delete(signInCodes).where(eq(signInCodes.email, user.email));
     await transaction.delete(users).where(eq(users.id, user.id));

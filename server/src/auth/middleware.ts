@@ -3,18 +3,20 @@ import { ROLES, type Role } from '../common/taxonomy.ts';
 import type { Dependencies } from '../dependencies.ts';
 import { ApiError, createUnauthorizedError } from '../http/api-error.ts';
 import type { AppEnv } from '../http/router.ts';
-import { authenticateToken } from './tokens.ts';
+import { prepareFindTokenUser } from './tokens.ts';
 
 export function getBearerToken(context: Context): string | undefined {
   return /^Bearer (\S+)$/i.exec(context.req.header('Authorization') ?? '')?.[1];
 }
 
 /** Sets the `user` and `token` variables, or responds with 401. */
-export function requireUser(dependencies: Dependencies, getToken = getBearerToken): MiddlewareHandler<AppEnv> {
+export function requireUser({ database, clock }: Dependencies, getToken = getBearerToken): MiddlewareHandler<AppEnv> {
+  const findTokenUser = prepareFindTokenUser(database);
   return async (context, next) => {
     const token = getToken(context);
-    if (!token) throw createUnauthorizedError();
-    context.set('user', await authenticateToken(dependencies, token));
+    const user = token && (await findTokenUser(token, clock.now()));
+    if (!user) throw createUnauthorizedError();
+    context.set('user', user);
     context.set('token', token);
     context.header('Cache-Control', 'no-store');
     await next();

@@ -1,9 +1,7 @@
 import { hash, randomBytes } from 'node:crypto';
-import { and, eq, getTableColumns, gt } from 'drizzle-orm';
+import { and, eq, getTableColumns, gt, sql } from 'drizzle-orm';
 import type { Queryable } from '../database/client.ts';
 import { authTokens, users, type UserRow } from '../database/schema.ts';
-import type { Dependencies } from '../dependencies.ts';
-import { createUnauthorizedError } from '../http/api-error.ts';
 
 const TOKEN_LENGTH_BYTES = 32;
 const TOKEN_LIFETIME_MS = 180 * 24 * 60 * 60 * 1000;
@@ -19,15 +17,21 @@ export async function issueToken(database: Queryable, userId: string, now: Date)
   return token;
 }
 
-/** Returns the current row of the token's user. Throws 401 for an unknown, revoked or expired token. */
-export async function authenticateToken({ database, clock }: Dependencies, token: string): Promise<UserRow> {
-  const [user] = await database
+/** Returns a function that finds the current row of a token's user, unless the token is revoked or expired. */
+export function prepareFindTokenUser(database: Queryable): (token: string, now: Date) => Promise<UserRow | undefined> {
+  const statement = database
     .select(getTableColumns(users))
     .from(authTokens)
     .innerJoin(users, eq(users.id, authTokens.userId))
-    .where(and(eq(authTokens.tokenHash, hashToken(token)), gt(authTokens.expiresAt, clock.now())));
-  if (!user) throw createUnauthorizedError();
-  return user;
+    .where(
+      and(eq(authTokens.tokenHash, sql.placeholder('tokenHash')), gt(authTokens.expiresAt, sql.placeholder('now'))),
+    )
+    .prepare('find_token_user');
+
+  return async (token, now) => {
+    const [user] = await statement.execute({ tokenHash: hashToken(token), now });
+    return user;
+  };
 }
 
 export async function revokeToken(database: Queryable, token: string): Promise<void> {

@@ -1,6 +1,7 @@
 import { hash } from 'node:crypto';
 import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
+import { limitAsync } from 'es-toolkit';
 import { LRUCache } from 'lru-cache';
 import { batchReads } from '../common/batch-reads.ts';
 import type { Collection } from '../common/taxonomy.ts';
@@ -12,20 +13,23 @@ import { getCatalogState } from './state.ts';
 // Likes do not advance the revision, so this bounds the age of a page's likeCount.
 const PAGE_TTL_MS = 5_000;
 const MAX_PAGE_COUNT = 1_000;
-const MAX_CACHE_BYTES = 24 * 1024 * 1024;
+const MAX_CACHE_BYTES = 16 * 1024 * 1024;
+// Building a page takes several megabytes of temporary memory.
+const MAX_CONCURRENT_BUILD_COUNT = 2;
 
 export type EncodedPage = { json: Buffer<ArrayBuffer>; gzippedJson: Buffer<ArrayBuffer>; etag: string };
 
 type PageCache = { getPage: (collection: Collection, since: string | undefined) => Promise<EncodedPage> };
 
-async function encodePage(page: object): Promise<EncodedPage> {
-  const json = Buffer.from(JSON.stringify(page));
+async function buildPage(database: Database, query: PageQuery): Promise<EncodedPage> {
+  const json = Buffer.from(JSON.stringify(await getCatalogPage(database, query)));
   return { json, gzippedJson: await promisify(gzip)(json), etag: `W/"${hash('sha1', json, 'base64url')}"` };
 }
 
 /** Caches compressed pages by revision. Every request reads the revision, so an edit by any process shows at once. */
 export function createPageCache(database: Database): PageCache {
   const getCurrentState = batchReads(() => getCatalogState(database));
+  const queuePageBuild = limitAsync(buildPage, MAX_CONCURRENT_BUILD_COUNT);
   const pages = new LRUCache<string, EncodedPage, PageQuery>({
     ttl: PAGE_TTL_MS,
     max: MAX_PAGE_COUNT,
@@ -33,7 +37,7 @@ export function createPageCache(database: Database): PageCache {
     sizeCalculation: (page) => page.json.length + page.gzippedJson.length,
     // A request still needs its page when the entry is evicted while it loads.
     ignoreFetchAbort: true,
-    fetchMethod: async (_key, _stalePage, { context }) => encodePage(await getCatalogPage(database, context)),
+    fetchMethod: (_key, _stalePage, { context }) => queuePageBuild(database, context),
   });
 
   return {

@@ -6,7 +6,7 @@ import type { Dependencies } from '../dependencies.ts';
 import { BEARER_SECURITY, describeErrors, describeJsonResponse, NOT_MODIFIED_RESPONSE } from '../http/openapi.ts';
 import { createRouter, type Router } from '../http/router.ts';
 import { likeCountSchema, likeCountsSchema, likeParamsSchema, likeSchema } from './schemas.ts';
-import { addLike, getLikeCounts, listLikes, removeLike } from './service.ts';
+import { getLikeCounts, listLikes, prepareAddLike, prepareRemoveLike } from './service.ts';
 
 const getCountsRoute = createRoute({
   operationId: 'getLikeCounts',
@@ -51,6 +51,8 @@ const removeRoute = createRoute({
 
 export function createLikeRoutes(dependencies: Dependencies): Router {
   const { database } = dependencies;
+  const addLikeByType = { spot: prepareAddLike(database, 'spot'), course: prepareAddLike(database, 'course') };
+  const removeLike = prepareRemoveLike(database);
   const router = createRouter();
   router.use('/likes/*', requireUser(dependencies));
 
@@ -66,13 +68,13 @@ export function createLikeRoutes(dependencies: Dependencies): Router {
 
   router.openapi(addRoute, async (context) => {
     const { type, id } = context.req.valid('param');
-    const likeCount = await addLike(database, context.get('user').id, { targetType: type, targetId: id });
+    const likeCount = await addLikeByType[type]({ userId: context.get('user').id, targetType: type, targetId: id });
     return context.json({ likeCount }, 200);
   });
 
   router.openapi(removeRoute, async (context) => {
     const { type, id } = context.req.valid('param');
-    const likeCount = await removeLike(database, context.get('user').id, { targetType: type, targetId: id });
+    const likeCount = await removeLike({ userId: context.get('user').id, targetType: type, targetId: id });
     return context.json({ likeCount }, 200);
   });
 

@@ -8,53 +8,61 @@ import type { LikeTarget } from './schemas.ts';
 
 const TARGET_TABLES = { spot: spots, course: courses };
 
-type CountRow = { like_count: number };
+const USER_ID = sql.placeholder('userId');
+const TARGET_TYPE = sql.placeholder('targetType');
+const TARGET_ID = sql.placeholder('targetId');
+
+/** Returns the target's new count. */
+type ChangeLike = (like: LikeTarget & { userId: string }) => Promise<number>;
 
 /**
- * Returns the new count; throws 404 unless the target is published. One statement adds the number of rows that it
- * actually inserted, so the count stays exact under retries and concurrency.
+ * The statement adds the number of rows that it actually inserted, so the count stays exact under retries and
+ * concurrency. The returned function throws 404 unless the target is published.
  */
-export async function addLike(
-  database: Queryable,
-  userId: string,
-  { targetType, targetId }: LikeTarget,
-): Promise<number> {
+export function prepareAddLike(database: Queryable, targetType: LikeTargetType): ChangeLike {
   const table = TARGET_TABLES[targetType];
-  const { rows } = await database.execute<CountRow>(sql`
-    with target as (
-      select id from ${table} where id = ${targetId} and ${isVisible(table)}
-    ), inserted as (
-      insert into likes (user_id, target_type, target_id)
-      select ${userId}, ${targetType}, id from target
-      on conflict do nothing
-      returning 1
-    )
-    insert into like_counts (target_type, target_id, like_count)
-    select ${targetType}, id, (select count(*) from inserted) from target
-    on conflict (target_type, target_id) do update set like_count = like_counts.like_count + excluded.like_count
-    returning like_count
-  `);
-  if (!rows[0]) throw createContentNotFoundError();
-  return rows[0].like_count;
+  const fromTarget = sql`from ${table} where ${table.id} = ${TARGET_ID} and ${isVisible(table)}`;
+  const inserted = database.$with('inserted').as(
+    database
+      .insert(likes)
+      .select(sql`select ${USER_ID}, ${TARGET_TYPE}, id, now() ${fromTarget}`)
+      .onConflictDoNothing()
+      .returning(),
+  );
+  const statement = database
+    .with(inserted)
+    .insert(likeCounts)
+    .select(sql`select ${TARGET_TYPE}, id, (select count(*) from ${inserted}) ${fromTarget}`)
+    .onConflictDoUpdate({
+      target: [likeCounts.targetType, likeCounts.targetId],
+      set: { likeCount: sql`${likeCounts.likeCount} + excluded.like_count` },
+    })
+    .returning({ likeCount: likeCounts.likeCount })
+    .prepare(`add_${targetType}_like`);
+
+  return async (like) => {
+    const [row] = await statement.execute(like);
+    if (!row) throw createContentNotFoundError();
+    return row.likeCount;
+  };
 }
 
-/** Returns the new count, after subtracting the number of rows actually deleted. */
-export async function removeLike(
-  database: Queryable,
-  userId: string,
-  { targetType, targetId }: LikeTarget,
-): Promise<number> {
-  const { rows } = await database.execute<CountRow>(sql`
-    with deleted as (
-      delete from likes
-      where user_id = ${userId} and target_type = ${targetType} and target_id = ${targetId}
-      returning 1
-    )
-    update like_counts set like_count = like_count - (select count(*) from deleted)
-    where target_type = ${targetType} and target_id = ${targetId}
-    returning like_count
-  `);
-  return rows[0]?.like_count ?? 0;
+/** The statement subtracts the number of rows that it actually deleted. */
+export function prepareRemoveLike(database: Queryable): ChangeLike {
+  const isOwnLike = and(eq(likes.userId, USER_ID), eq(likes.targetType, TARGET_TYPE), eq(likes.targetId, TARGET_ID));
+  const deleted = database.$with('deleted').as(database.delete(likes).where(isOwnLike).returning());
+  const statement = database
+    .with(deleted)
+    .update(likeCounts)
+    .set({ likeCount: sql`${likeCounts.likeCount} - (select count(*) from ${deleted})` })
+    .where(and(eq(likeCounts.targetType, TARGET_TYPE), eq(likeCounts.targetId, TARGET_ID)))
+    .returning({ likeCount: likeCounts.likeCount })
+    .prepare('remove_like');
+
+  return async (like) => {
+    const [row] = await statement.execute(like);
+    return row?.likeCount ?? 0;
+  };
 }
 
 export function listLikes(database: Queryable, userId: string): Promise<LikeTarget[]> {
