@@ -22,7 +22,7 @@ const formSchema = z.object({ email: z.string().catch(''), code: codeSchema.opti
 export async function submitAccountDeletionForm(context: Context, dependencies: Dependencies): Promise<Response> {
   const page = createPageContext(context, dependencies);
   const { deletion } = page.translations;
-  const form = formSchema.parse(await context.req.parseBody());
+  const form = formSchema.parse(await context.req.parseBody().catch(() => ({})));
   const email = emailSchema.safeParse(form.email).data;
   if (!email) return context.html(renderEmailStep(page, form.email, deletion.invalidEmail), 422);
 
