@@ -8,6 +8,7 @@ import type {
   LocalizedText,
   SpotFields,
 } from '../../server/editor/src/api/api-types';
+import { fetchSignInCode } from './accounts';
 import { API_URL } from './environment';
 
 type Item<Fields> = Fields & { id: string; revision: number };
@@ -34,12 +35,6 @@ async function sendRequest<Result>(method: string, path: string, body?: object, 
   });
   if (!response.ok) throw new Error(`${method} ${path} returned ${response.status}: ${await response.text()}`);
   return (response.status === 204 ? undefined : await response.json()) as Result;
-}
-
-export async function fetchSignInCode(email: string) {
-  const path = `/dev/sign-in-codes?email=${encodeURIComponent(email)}`;
-  const { items } = await sendRequest<{ items: { code: string }[] }>('GET', path);
-  return items[0]?.code ?? '';
 }
 
 /** Retries, because a code that another worker requests for the same address replaces this one. */

@@ -2,7 +2,7 @@ import { expect, type Page } from '@playwright/test';
 
 import { en } from '../../server/editor/src/i18n/en';
 import { ja } from '../../server/editor/src/i18n/ja';
-import { fetchSignInCode } from './editor-api';
+import { fetchSignInCode } from './accounts';
 import { API_URL } from './environment';
 
 type UploadFiles = Parameters<Page['setInputFiles']>[1];

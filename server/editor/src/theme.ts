@@ -151,6 +151,7 @@ export function createEditorTheme(t: TFunction): MantineThemeOverride {
       Modal: { defaultProps: { centered: true, radius: 12, padding: 'lg', closeButtonProps }, styles: dialogStyles },
       NavLink: { defaultProps: { bdrs: 6, px: 8 }, styles: { label: { fontWeight: 600 } } },
       Notification: { defaultProps: { withBorder: true, closeButtonProps } },
+      Popover: { defaultProps: { shadow: 'md' } },
       Select: { defaultProps: { clearSectionMode: 'clear', clearButtonProps: { 'aria-label': t('common.clear') } } },
       Switch: {
         defaultProps: { withThumbIndicator: false },

@@ -1,4 +1,5 @@
 import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
+import { toMerged } from 'es-toolkit';
 import { pick } from 'es-toolkit/compat';
 
 import type {
@@ -22,7 +23,7 @@ export type ContentList = { items: ContentSummary[]; totalCount: number };
 export type ContentVersion<Values> = VersionMetadata & { values: Values };
 
 function toValues<Values extends ContentValues>({ emptyValues }: ContentDefinition<Values>, fields: object): Values {
-  return { ...emptyValues, ...pick(fields, Object.keys(emptyValues)) };
+  return toMerged(emptyValues, pick(fields, Object.keys(emptyValues)));
 }
 
 /** Incomplete values are sent as they are: the server owns the rules and reports each violation at its field. */

@@ -13,7 +13,7 @@ import classes from './map.module.css';
 import { MIN_STREET_ZOOM, SchematicMap } from './schematic-map';
 
 const REGION_BOUNDS = latLngBounds([35.32, 132.68], [35.6, 133.38]);
-const FIT_OPTIONS = { maxZoom: 16, padding: [32, 32], animate: false } satisfies FitBoundsOptions;
+const FIT_OPTIONS = { maxZoom: 15.5, padding: [32, 32], animate: false } satisfies FitBoundsOptions;
 const MAPBOX_ATTRIBUTION =
   '© <a href="https://www.mapbox.com/about/maps/">Mapbox</a> © <a href="https://www.openstreetmap.org/copyright">OpenStreetMap</a> <a href="https://www.mapbox.com/map-feedback/">Improve this map</a>';
 

@@ -35,7 +35,7 @@ export function ItemMenu<Values extends ContentValues>(props: ItemMenuProps<Valu
           </Menu.Item>
           {definition.MenuItems && <definition.MenuItems id={metadata.id} />}
           {metadata.status !== 'retired' && (
-            <Menu.Item color="red" leftSection={<Archive size={16} />} onClick={() => setOpenDialog('retire')}>
+            <Menu.Item c="red" leftSection={<Archive size={16} />} onClick={() => setOpenDialog('retire')}>
               {t('retirement.retire')}
             </Menu.Item>
           )}

@@ -1,4 +1,4 @@
-import { Badge, Group, Text, Textarea, TextInput } from '@mantine/core';
+import { Badge, Group, Text, Textarea } from '@mantine/core';
 import { CircleCheck } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +7,7 @@ import type { Language, LocalizedText } from '../../api/api-types';
 import { hasText, isTranslationMissing } from '../../lib/localized-text';
 import { LANGUAGE_NAMES, LANGUAGES } from '../../lib/taxonomy';
 import { getColor } from '../../theme';
+import { WrappingInput } from '../../ui/wrapping-input';
 import type { FormInputs } from '../content-definition';
 import classes from './localized-fields.module.css';
 
@@ -93,5 +94,5 @@ function LocalizedInput({
     },
   };
 
-  return row.minRows ? <Textarea autosize minRows={row.minRows} {...inputProps} /> : <TextInput {...inputProps} />;
+  return row.minRows ? <Textarea autosize minRows={row.minRows} {...inputProps} /> : <WrappingInput {...inputProps} />;
 }

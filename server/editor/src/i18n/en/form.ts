@@ -13,7 +13,7 @@ export const form = {
     otherField: 'Form',
   },
   translation: {
-    title: 'Text',
+    title: 'Text in the app',
     complete: 'Complete',
     missingCount_one: '{{count}} missing',
     missingCount_other: '{{count}} missing',

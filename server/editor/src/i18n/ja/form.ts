@@ -15,7 +15,7 @@ export const form: Translation<typeof english> = {
     otherField: '入力内容',
   },
   translation: {
-    title: '紹介文',
+    title: 'アプリに表示する文章',
     complete: '入力済み',
     missingCount_other: '未翻訳 {{count}}件',
     fallbackEnglish: '未翻訳（英語で表示）',
