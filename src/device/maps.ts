@@ -19,7 +19,12 @@ export type MapStop = Coordinates & {
 export type MapRoute = { passed: Course['polyline']; remaining: Course['polyline'] };
 
 /** The camera fits all `coordinates` (at least one), zooming in no further than `maxZoom` (a Mapbox zoom level). */
-export type CameraTarget = { coordinates: Coordinates[]; maxZoom: number };
+export type CameraTarget = {
+  coordinates: Coordinates[];
+  maxZoom: number;
+  /** Replaces the default space, in points, at the left and right. */
+  sidePadding?: number;
+};
 
 /** Heights, in points, that other views cover at the top and bottom of the map. */
 export type MapInsets = { top: number; bottom: number };

@@ -1,5 +1,5 @@
 import { getDistanceMeters, type Coordinates } from '@/lib/geo';
-import type { Course, Spot } from '@/services/api-types';
+import type { Course, LocalizedText, Spot } from '@/services/api-types';
 
 export type CourseStop = {
   spot: Spot;
@@ -22,9 +22,25 @@ export function getCourseStops(
     .map((stop, index) => ({ ...stop, number: index + 1 }));
 }
 
-/** Returns the spot that illustrates a course: its first stop with a photo, or else its first stop. */
-export function getCoverSpot(stops: readonly CourseStop[]): Spot | undefined {
-  return (stops.find(({ spot }) => spot.photos.length > 0) ?? stops[0])?.spot;
+/**
+ * Returns the stop that illustrates a course. It prefers the one that `title` names, then one whose photo
+ * no other spot shares, because minor spots share generic illustrations.
+ */
+export function getCoverSpot(
+  title: LocalizedText,
+  stops: readonly CourseStop[],
+  allSpots: readonly Spot[],
+): Spot | undefined {
+  const candidates = stops.map(({ spot }) => spot).filter(({ photos }) => photos.length > 0);
+  const hasOwnPhoto = (spot: Spot): boolean =>
+    allSpots.every((other) => other.id === spot.id || other.photos[0] !== spot.photos[0]);
+
+  return (
+    candidates.find(({ name }) => title.ja.includes(name.ja)) ??
+    candidates.find(hasOwnPhoto) ??
+    candidates[0] ??
+    stops[0]?.spot
+  );
 }
 
 /** Returns the distance from `origin` to the first stop, or null when there is none. */

@@ -22,6 +22,12 @@ describe('layOutLabels', () => {
     expect(result?.label?.side).toBe('left');
   });
 
+  it('puts a label on the left when the route passes on the right', () => {
+    const [result] = layOutLabels([createAnchor(200, 400)], VISIBLE_BOUNDS, [], [{ x: 230, y: 400 }]);
+
+    expect(result?.label?.side).toBe('left');
+  });
+
   it('moves an area label below a cluster at its centre', () => {
     const anchors = [createAnchor(200, 400, 'Matsue', 0), createAnchor(200, 400, '')];
 

@@ -13,6 +13,7 @@ function getSymbolsAtZoom(zoom: number, overrides: Partial<Parameters<typeof get
     language: 'ja',
     pinIndex: createPinIndex([]),
     stops: [],
+    routeVertices: [],
     landmarks: [],
     obstacles: [],
     ...overrides,

@@ -1,13 +1,22 @@
 import type { MapPin, MapStop } from '@/device/maps';
 import type { Coordinates } from '@/lib/geo';
 import { OVERSCAN, toScreenPoint, type MapCamera } from '@/lib/map-camera';
-import { getSymbolBounds, layOutLabels, type LabelAnchor, type LabelLayout } from '@/lib/map-label-layout';
-import { containsPoint, getZoom, hasOverlap, projectCoordinates, type Bounds, type Size } from '@/lib/map-projection';
+import { getSymbolBounds, isClearOf, layOutLabels, type LabelAnchor, type LabelLayout } from '@/lib/map-label-layout';
+import {
+  containsPoint,
+  getPointDistance,
+  getZoom,
+  interpolatePoint,
+  projectCoordinates,
+  type Bounds,
+  type Point,
+  type Size,
+} from '@/lib/map-projection';
 import { getPinsAndClusters, MIN_PIN_TITLE_ZOOM, type PinCluster, type PinIndex } from '@/lib/pin-clusters';
 import { SCHEMATIC_LABELS } from '@/lib/region-schematic';
 import type { Language } from '@/services/api-types';
 
-type SchematicSymbolKind = 'city' | 'water' | 'station';
+type SchematicSymbolKind = 'city' | 'water' | 'mountain' | 'station';
 
 type SymbolContent =
   | { kind: 'pin' | 'landmark'; pin: MapPin }
@@ -25,12 +34,16 @@ type MapSymbolOptions = {
   language: Language;
   pinIndex: PinIndex;
   stops: readonly MapStop[];
+  routeVertices: readonly Coordinates[];
   /** Spots that are named at street zoom for orientation only. */
   landmarks: readonly MapPin[];
   /** Screen areas that labels and landmarks keep clear of. */
   obstacles: readonly Bounds[];
 };
 
+const SCHEMATIC_SYMBOL_RADII: Record<SchematicSymbolKind, number> = { city: 0, water: 0, mountain: 7, station: 10 };
+/** In points; less than the height of a label. */
+const ROUTE_SAMPLE_SPACING = 8;
 const MAX_CITY_ZOOM = 12;
 const MIN_STATION_ZOOM = 10.5;
 const MIN_LANDMARK_ZOOM = 12.5;
@@ -55,12 +68,13 @@ function defineStopSymbol(stop: MapStop): SymbolDefinition {
 }
 
 function defineSchematicSymbols(kind: SchematicSymbolKind, language: Language): SymbolDefinition[] {
-  const labels = { city: SCHEMATIC_LABELS.cities, water: SCHEMATIC_LABELS.waters, station: SCHEMATIC_LABELS.stations };
+  const { cities, waters, mountains, stations } = SCHEMATIC_LABELS;
+  const labels = { city: cities, water: waters, mountain: mountains, station: stations };
   return labels[kind].map((label) => ({
     kind,
     key: `${kind}-${label.name.en}`,
     coordinates: label,
-    radius: kind === 'station' ? 10 : 0,
+    radius: SCHEMATIC_SYMBOL_RADII[kind],
     text: label.name[language],
   }));
 }
@@ -76,6 +90,7 @@ function defineSymbols({ camera, language, pinIndex, stops, landmarks }: MapSymb
     ),
     ...(zoom <= MAX_CITY_ZOOM ? defineSchematicSymbols('city', language) : []),
     ...defineSchematicSymbols('water', language),
+    ...defineSchematicSymbols('mountain', language),
     ...(zoom >= MIN_STATION_ZOOM ? defineSchematicSymbols('station', language) : []),
     ...(zoom >= MIN_LANDMARK_ZOOM ? landmarks.map(defineLandmarkSymbol) : []),
   ];
@@ -90,25 +105,37 @@ function removeCoveredSymbols<Item extends SymbolDefinition & LabelAnchor>(
   return symbols.filter((symbol) => {
     const bounds = getSymbolBounds(symbol);
     const isOptional = symbol.kind === 'station' || symbol.kind === 'landmark';
-    if (isOptional && occupiedBounds.some((occupied) => hasOverlap(occupied, bounds))) return false;
+    if (isOptional && !isClearOf(bounds, occupiedBounds)) return false;
     if (symbol.radius > 0) occupiedBounds.push(bounds);
     return true;
   });
 }
 
+function samplePolyline(vertices: Point[]): Point[] {
+  return vertices.flatMap((vertex, vertexIndex) => {
+    const nextVertex = vertices[vertexIndex + 1] ?? vertex;
+    const sampleCount = Math.ceil(getPointDistance(vertex, nextVertex) / ROUTE_SAMPLE_SPACING);
+    return Array.from({ length: sampleCount }, (_, index) => interpolatePoint(vertex, nextVertex, index / sampleCount));
+  });
+}
+
 /** Returns the symbols in and around the viewport with their label layouts, most important first. */
 export function getMapSymbols(options: MapSymbolOptions): MapSymbol[] {
-  const { camera, viewport, obstacles } = options;
+  const { camera, viewport, obstacles, routeVertices } = options;
   const { width, height } = viewport;
+  const visibleBounds = { left: 0, top: 0, right: width, bottom: height };
   const drawnBounds = { left: -OVERSCAN, top: -OVERSCAN, right: width + OVERSCAN, bottom: height + OVERSCAN };
+  const getScreenPoint = (coordinates: Coordinates): Point =>
+    toScreenPoint(projectCoordinates(coordinates), camera, viewport);
 
   const symbols = defineSymbols(options)
-    .map((symbol) => ({
-      ...symbol,
-      screenPoint: toScreenPoint(projectCoordinates(symbol.coordinates), camera, viewport),
-    }))
+    .map((symbol) => ({ ...symbol, screenPoint: getScreenPoint(symbol.coordinates) }))
     .filter(({ screenPoint }) => containsPoint(drawnBounds, screenPoint));
+  const routePoints = samplePolyline(routeVertices.map(getScreenPoint)).filter((point) =>
+    containsPoint(visibleBounds, point),
+  );
 
-  const visibleBounds = { left: 0, top: 0, right: width, bottom: height };
-  return layOutLabels(removeCoveredSymbols(symbols, obstacles), visibleBounds, obstacles);
+  return layOutLabels(removeCoveredSymbols(symbols, obstacles), visibleBounds, obstacles, routePoints).filter(
+    ({ kind, label }) => kind !== 'landmark' || label?.coveredRoutePointCount === 0,
+  );
 }

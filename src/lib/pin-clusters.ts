@@ -15,6 +15,9 @@ export const CLUSTER_RADIUS = 44;
 export const MAX_CLUSTER_ZOOM = 17;
 export const MIN_PIN_TITLE_ZOOM = 11;
 
+/** A whole zoom level that is derived from a scale can be a rounding error below that level. */
+const ZOOM_TOLERANCE = 0.01;
+
 export function createMapPin({ id, name, genre, lat, lng }: Spot, language: Language): MapPin {
   return { spotId: id, title: getLocalizedText(name, language), genre, lat, lng };
 }
@@ -29,9 +32,9 @@ export function createPinIndex(pins: readonly MapPin[]): PinIndex {
   return index.load(pins.map((pin) => createPointFeature(pin, pin)));
 }
 
-/** Returns the clusters at the zoom level nearest to `zoom`, and the pins that belong to none of them. */
+/** Returns the clusters at `zoom`, and the pins that belong to none of them. */
 export function getPinsAndClusters(index: PinIndex, zoom: number): (MapPin | PinCluster)[] {
-  return index.getClusters([-180, -90, 180, 90], Math.round(zoom)).map(({ geometry, properties }) => {
+  return index.getClusters([-180, -90, 180, 90], Math.floor(zoom + ZOOM_TOLERANCE)).map(({ geometry, properties }) => {
     if (!('cluster' in properties)) return properties;
     const center = toCoordinates(geometry.coordinates);
     return {

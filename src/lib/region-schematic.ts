@@ -21,10 +21,15 @@ type Corner = { start: Point; vertex: Point; end: Point };
 
 export const SCHEMATIC_LABELS = schematic.labels;
 
-const POLYGON_LAYERS: SchematicLayer[] = ['land', 'hills', 'highlands', 'parks', 'lakes', 'islets'];
+const POLYGON_LAYERS: SchematicLayer[] = ['land', 'hills', 'highlands', 'ridges', 'parks', 'lakes', 'islets'];
 
-/** Roads and railways keep tight corners, so that they pass through their junctions and stations. */
-const MAX_CORNER_METERS: Partial<Record<SchematicLayer, number>> = { streets: 25, highways: 60, railways: 150 };
+/** Built features keep tight corners, so that roads and railways pass through their junctions and stations. */
+const MAX_CORNER_METERS: Partial<Record<SchematicLayer, number>> = {
+  parks: 80,
+  streets: 25,
+  highways: 60,
+  railways: 150,
+};
 
 function formatPoint({ x, y }: Point): string {
   return `${x.toFixed(1)} ${y.toFixed(1)}`;
@@ -43,9 +48,9 @@ function roundCorner(previous: Point, vertex: Point, next: Point, maxCornerMeter
   return { start: moveToward(previous), vertex, end: moveToward(next) };
 }
 
-function createPolygonShape(points: Point[]): Shape {
+function createPolygonShape(points: Point[], maxCornerMeters: number): Shape {
   const corners = points.map((vertex, index) =>
-    roundCorner(points.at(index - 1) ?? vertex, vertex, points[(index + 1) % points.length] ?? vertex, Infinity),
+    roundCorner(points.at(index - 1) ?? vertex, vertex, points[(index + 1) % points.length] ?? vertex, maxCornerMeters),
   );
   return { pathData: `M${corners.map(formatCorner).join('L')}Z`, bounds: getBounds(points) };
 }
@@ -66,9 +71,10 @@ function createLineShapes(points: Point[], maxCornerMeters: number): Shape[] {
 const getLayerShapes = memoize((layer: SchematicLayer): Shape[] =>
   schematic.layers[layer].flatMap((vertices) => {
     const points = vertices.map(toCoordinates).map(projectCoordinates);
+    const maxCornerMeters = MAX_CORNER_METERS[layer] ?? Infinity;
     return POLYGON_LAYERS.includes(layer)
-      ? [createPolygonShape(points)]
-      : createLineShapes(points, MAX_CORNER_METERS[layer] ?? Infinity);
+      ? [createPolygonShape(points, maxCornerMeters)]
+      : createLineShapes(points, maxCornerMeters);
   }),
 );
 

@@ -9,7 +9,7 @@ import { toCoordinates } from '@/lib/map-projection';
 import { createMapPin } from '@/lib/pin-clusters';
 import type { Course } from '@/services/api-types';
 
-export const MAX_COURSE_ZOOM = 16.5;
+const MAX_COURSE_ZOOM = 16;
 
 type CourseMapProps = Omit<MapContent, 'stops' | 'route'> & { polyline: Course['polyline']; stops: WalkStop[] };
 

@@ -64,7 +64,7 @@ export function NextStopCard({
         </Text>
         <ContentText text={spot.name} variant="title" numberOfLines={2} />
         <XStack alignItems="center" flexWrap="wrap" columnGap={8} rowGap={2}>
-          <SpotSecondaryName spot={spot} color="$textSecondary" />
+          <SpotSecondaryName spot={spot} color="$textSecondary" numberOfLines={1} />
           <SpotStatusBadge spot={spot} />
         </XStack>
         <StopDirection target={spot} />

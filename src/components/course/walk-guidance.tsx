@@ -3,7 +3,7 @@ import { YStack } from '@tamagui/stacks';
 import { useState, type ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { CourseMap, getCourseCameraTarget, MAX_COURSE_ZOOM } from '@/components/course/course-map';
+import { CourseMap, getCourseCameraTarget } from '@/components/course/course-map';
 import { StopListButton } from '@/components/course/stop-list-button';
 import { WalkHeader } from '@/components/course/walk-header';
 import { WalkNotice } from '@/components/course/walk-notice';
@@ -14,7 +14,13 @@ import { useArrivalDetection, useCourseWalk } from '@/hooks/use-course-walk';
 import { usePosition } from '@/hooks/use-position';
 import type { CourseWalk, WalkStop } from '@/lib/course-walk';
 import type { Coordinates } from '@/lib/geo';
-import { CARD_GAP, MIN_TOUCH_SIZE, PAGE_INSET, RADII } from '@/lib/theme';
+import { CARD_GAP, PAGE_INSET, RADII } from '@/lib/theme';
+
+const MAX_LEG_ZOOM = 15.7;
+/** Keeps the stops clear of the map's buttons. */
+const SIDE_PADDING = 72;
+/** Includes room for a notice, which can appear after the camera has been fitted. */
+const MIN_HEADER_HEIGHT = 96;
 
 type WalkGuidanceProps = { course: CourseWalk['course']; nextStop: WalkStop; onEnd: () => void };
 
@@ -23,13 +29,16 @@ export function WalkGuidance({ course, nextStop, onEnd }: WalkGuidanceProps): Re
   const { stops, previousStop } = useCourseWalk();
   const position = usePosition();
   const headerTop = useSafeAreaInsets().top + CARD_GAP;
-  const [headerHeight, setHeaderHeight] = useState(MIN_TOUCH_SIZE);
-  const [cameraTarget, setCameraTarget] = useState(() => getCourseCameraTarget(course.polyline, stops));
+  const [headerHeight, setHeaderHeight] = useState(0);
+  const [cameraTarget, setCameraTarget] = useState(() => ({
+    ...getCourseCameraTarget(course.polyline, stops),
+    sidePadding: SIDE_PADDING,
+  }));
   const [targetStopIndex, setTargetStopIndex] = useState(nextStop.stopIndex);
   useArrivalDetection();
 
   function showLegFrom(origin: Coordinates): void {
-    setCameraTarget({ coordinates: [origin, nextStop.spot], maxZoom: MAX_COURSE_ZOOM });
+    setCameraTarget({ coordinates: [origin, nextStop.spot], maxZoom: MAX_LEG_ZOOM, sidePadding: SIDE_PADDING });
   }
 
   if (targetStopIndex !== nextStop.stopIndex) {
@@ -56,7 +65,7 @@ export function WalkGuidance({ course, nextStop, onEnd }: WalkGuidanceProps): Re
           polyline={course.polyline}
           stops={stops}
           cameraTarget={cameraTarget}
-          insets={{ top: headerTop + headerHeight, bottom: RADII.sheet }}
+          insets={{ top: headerTop + Math.max(headerHeight, MIN_HEADER_HEIGHT), bottom: RADII.sheet }}
           isInteractive
           userPosition={position}
           onSpotPress={openSpotDetail}

@@ -56,7 +56,8 @@ export function StopGlyph({ number, status, radius }: StopGlyphProps): ReactElem
   );
 }
 
+/** The halo is wider than any cluster, so the position stays visible under one. */
 export function UserPositionGlyph(): ReactElement {
   const { userPosition } = useMapColors();
-  return <CircleGlyph radius={10} fillColor={userPosition} borderColor="white" borderWidth={3} haloWidth={9} />;
+  return <CircleGlyph radius={10} fillColor={userPosition} borderColor="white" borderWidth={3} haloWidth={19} />;
 }

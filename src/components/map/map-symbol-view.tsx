@@ -1,3 +1,4 @@
+import Mountain from 'lucide-react-native/icons/mountain';
 import TrainFront from 'lucide-react-native/icons/train-front';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -53,6 +54,8 @@ function SymbolGlyph({ symbol }: { symbol: MapSymbol }): ReactElement | null {
           <Icon icon={TrainFront} size={12} color="onAccent" />
         </CircleGlyph>
       );
+    case 'mountain':
+      return <Icon icon={Mountain} size={2 * symbol.radius} color="nature" isFilled />;
     case 'city':
     case 'water':
       return null;

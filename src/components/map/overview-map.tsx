@@ -46,16 +46,17 @@ export function OverviewMap(props: MapContent & { viewport: Size }): ReactElemen
               </CameraLayer>
             </View>
           </GestureDetector>
-          {backToFrontSymbols.map((symbol) => (
-            <MapAnchor key={symbol.key} coordinates={symbol.coordinates} {...anchorProps}>
-              <MapSymbolView symbol={symbol} onSpotPress={props.onSpotPress} onClusterPress={expandCluster} />
-            </MapAnchor>
-          ))}
           {userPosition && (
             <MapAnchor coordinates={userPosition} {...anchorProps}>
               <UserPositionGlyph />
             </MapAnchor>
           )}
+          {backToFrontSymbols.map((symbol) => (
+            <MapAnchor key={symbol.key} coordinates={symbol.coordinates} {...anchorProps}>
+              <MapSymbolView symbol={symbol} onSpotPress={props.onSpotPress} onClusterPress={expandCluster} />
+            </MapAnchor>
+          ))}
+
           {marker && (
             <MapAnchor coordinates={marker.coordinates} {...anchorProps}>
               <View style={[styles.marker, marker.size]}>{marker.element}</View>

@@ -51,15 +51,16 @@ export function SchematicCanvas({ camera, viewport, route }: SchematicCanvasProp
         {renderArea(land, colors.land)}
         {renderArea(getLayerPathData('hills', bounds), colors.hills)}
         {renderArea(getLayerPathData('highlands', bounds), colors.highlands)}
+        {renderArea(getLayerPathData('ridges', bounds), colors.ridges)}
         {renderArea(getLayerPathData('parks', bounds), colors.park)}
         {hasStreets && renderLine(getGridPathData(bounds, getScaleBar(metersPerPoint).distanceMeters), colors.grid, 1)}
         {renderArea(getLayerPathData('lakes', bounds), colors.water)}
         {renderArea(getLayerPathData('islets', bounds), colors.park)}
         {renderLine(getLayerPathData('rivers', bounds), colors.water, 1.2, 80)}
         {hasStreets && renderLine(getLayerPathData('canals', bounds), colors.water, 0.5, 15)}
-        {renderLine(streets, colors.streetOutline, 2, 6)}
+        {renderLine(streets, colors.streetOutline, 2.4, 6)}
         {renderLine(highways, colors.highwayOutline, 2.4, 11)}
-        {renderLine(streets, colors.street, 0.8, 6)}
+        {renderLine(streets, colors.street, 1.2, 6)}
         {renderLine(highways, colors.highway, 1, 11)}
         {renderLine(railways, colors.railway, hasStreets ? 4 : 2.2)}
         <G strokeLinecap="butt" strokeDasharray={[7 * metersPerPoint, 7 * metersPerPoint]}>

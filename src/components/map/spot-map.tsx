@@ -15,17 +15,21 @@ import { usePosition } from '@/hooks/use-position';
 import { useTabBarInset } from '@/hooks/use-tab-bar-inset';
 import type { Coordinates } from '@/lib/geo';
 import { createMapPin } from '@/lib/pin-clusters';
-import { SCHEMATIC_LABELS } from '@/lib/region-schematic';
 import { CARD_GAP, ROW_IMAGE_SIZE, SHADOWS } from '@/lib/theme';
 import type { Spot } from '@/services/api-types';
 
 /** The search field and the chips that float over the top of the map. */
 const SEARCH_HEADER_HEIGHT = 100;
-const NEIGHBORHOOD_ZOOM = 13.5;
+const NEIGHBORHOOD_ZOOM = 14;
 const MAX_FITTED_RESULT_COUNT = 6;
+/** From Izumo Taisha to Yonago. Fitting the outlying spots too would leave the lakes too small to recognize. */
+const REGION_EXTENT: Coordinates[] = [
+  { lat: 35.36, lng: 132.69 },
+  { lat: 35.55, lng: 133.35 },
+];
 
 function createCameraTarget(coordinates: Coordinates[]): CameraTarget {
-  return { coordinates: coordinates.length > 0 ? coordinates : SCHEMATIC_LABELS.cities, maxZoom: NEIGHBORHOOD_ZOOM };
+  return { coordinates, maxZoom: NEIGHBORHOOD_ZOOM };
 }
 
 /** A name or a city narrows the result to one area. A genre does not, so it leaves the camera where the user put it. */
@@ -42,7 +46,9 @@ export function SpotMap({ spots }: { spots: Spot[] }): ReactElement {
   const tabBarInset = useTabBarInset();
   const [selectedSpotId, setSelectedSpotId] = useState<string | null>(null);
   const [cardHeight, setCardHeight] = useState(ROW_IMAGE_SIZE.height);
-  const [cameraTarget, setCameraTarget] = useState(() => createCameraTarget(spots));
+  const [cameraTarget, setCameraTarget] = useState(() =>
+    createCameraTarget(isNarrowResult(spots) ? spots : REGION_EXTENT),
+  );
 
   const resultKey = spots
     .map(({ id }) => id)

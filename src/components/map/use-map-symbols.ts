@@ -2,12 +2,13 @@ import type { MapContent } from '@/device/maps';
 import { useSpots } from '@/hooks/use-catalog';
 import { useLanguage } from '@/hooks/use-language';
 import { toScreenPoint, type MapCamera } from '@/lib/map-camera';
-import { projectCoordinates, type Bounds, type Size } from '@/lib/map-projection';
+import { projectCoordinates, toCoordinates, type Bounds, type Size } from '@/lib/map-projection';
 import { getMapSymbols, type MapSymbol } from '@/lib/map-symbols';
 import { createMapPin, createPinIndex, type PinIndex } from '@/lib/pin-clusters';
 
 const LEGEND_SIZE: Size = { width: 200, height: 36 };
-const ZOOM_BUTTONS_SIZE: Size = { width: 58, height: 100 };
+/** An interactive map has two stacked buttons in each of its right corners. */
+const BUTTON_STACK_SIZE: Size = { width: 58, height: 110 };
 
 /** Returns the screen areas that the insets, the controls and the marker cover. */
 function getObstacles({ insets, isInteractive, marker }: MapContent, camera: MapCamera, viewport: Size): Bounds[] {
@@ -20,8 +21,9 @@ function getObstacles({ insets, isInteractive, marker }: MapContent, camera: Map
   ];
 
   if (isInteractive) {
-    const left = width - ZOOM_BUTTONS_SIZE.width;
-    obstacles.push({ left, top: insets.top, right: width, bottom: insets.top + ZOOM_BUTTONS_SIZE.height });
+    const left = width - BUTTON_STACK_SIZE.width;
+    obstacles.push({ left, top: insets.top, right: width, bottom: insets.top + BUTTON_STACK_SIZE.height });
+    obstacles.push({ left, top: bottom - BUTTON_STACK_SIZE.height, right: width, bottom });
   }
   if (marker) {
     const { x, y } = toScreenPoint(projectCoordinates(marker.coordinates), camera, viewport);
@@ -38,7 +40,7 @@ function usePinIndex(pins: MapContent['pins']): PinIndex {
 }
 
 export function useMapSymbols(content: MapContent, camera: MapCamera, viewport: Size): MapSymbol[] {
-  const { pins, stops = [] } = content;
+  const { pins, route, stops = [] } = content;
   const language = useLanguage();
   const spots = useSpots();
   const pinIndex = usePinIndex(pins);
@@ -46,7 +48,8 @@ export function useMapSymbols(content: MapContent, camera: MapCamera, viewport: 
   // A map of pins shows a search result, which other spots would dilute.
   const landmarkSpots = pins ? [] : spots.filter((spot) => !stops.some(({ spotId }) => spotId === spot.id));
   const landmarks = landmarkSpots.map((spot) => createMapPin(spot, language));
+  const routeVertices = route ? [...route.passed, ...route.remaining].map(toCoordinates) : [];
   const obstacles = getObstacles(content, camera, viewport);
 
-  return getMapSymbols({ camera, viewport, language, pinIndex, stops, landmarks, obstacles });
+  return getMapSymbols({ camera, viewport, language, pinIndex, stops, routeVertices, landmarks, obstacles });
 }

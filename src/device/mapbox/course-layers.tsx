@@ -70,15 +70,18 @@ export function StopLayers({
   );
 }
 
-type UserPositionLayersProps = { coordinates: Coordinates; colors: MapLayerColors };
+type UserPositionLayersProps = { coordinates: Coordinates | null; colors: MapLayerColors };
 
 /** Mapbox's own location puck would start a second location subscription. */
 export function UserPositionLayers({ coordinates, colors }: UserPositionLayersProps): ReactElement {
+  // The layers stay mounted without a position, because Mapbox stacks layers in the order they are added.
+  const features = coordinates ? [createPointFeature(coordinates, {})] : [];
+
   return (
-    <ShapeSource id="user-position" shape={createPointFeature(coordinates, {})}>
+    <ShapeSource id="user-position" shape={{ type: 'FeatureCollection', features }}>
       <CircleLayer
         id="user-position-halo"
-        style={{ circleColor: colors.userPosition, circleOpacity: 0.2, circleRadius: 18 }}
+        style={{ circleColor: colors.userPosition, circleOpacity: 0.2, circleRadius: 29 }}
       />
       <CircleLayer
         id="user-position-dot"

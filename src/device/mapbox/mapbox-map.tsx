@@ -63,6 +63,7 @@ export function MapboxMap(props: MapViewProps): ReactElement | null {
     >
       <Camera ref={cameraRef} defaultSettings={getCameraStop(cameraTarget, viewport, insets)} />
       {props.route && <RouteLayers route={props.route} colors={colors} />}
+      <UserPositionLayers coordinates={props.userPosition ?? null} colors={colors} />
       {props.stops && <StopLayers stops={props.stops} {...layerProps} />}
       {props.pins && (
         <PinLayers
@@ -72,7 +73,6 @@ export function MapboxMap(props: MapViewProps): ReactElement | null {
           {...layerProps}
         />
       )}
-      {props.userPosition && <UserPositionLayers coordinates={props.userPosition} colors={colors} />}
       {marker && (
         <MarkerView coordinate={toLngLat(marker.coordinates)} anchor={BOTTOM_CENTER_ANCHOR} allowOverlap>
           {marker.element}
