@@ -6,7 +6,7 @@ import tseslint from 'typescript-eslint';
 const TEST_FILES = ['test/**', '**/*.test.{ts,tsx}'];
 
 export default defineConfig(
-  globalIgnores(['**/dist/', 'coverage/']),
+  globalIgnores(['**/dist/', 'coverage/', '**/*.generated.ts']),
   js.configs.recommended,
   {
     files: ['**/*.{ts,tsx}'],
@@ -17,6 +17,8 @@ export default defineConfig(
       'max-lines': ['error', 300],
       '@typescript-eslint/consistent-type-definitions': ['error', 'type'],
       '@typescript-eslint/no-confusing-void-expression': ['error', { ignoreArrowShorthand: true }],
+      // openid-client marks this supported function as deprecated only to make it stand out.
+      '@typescript-eslint/no-deprecated': ['error', { allow: ['allowInsecureRequests'] }],
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
       '@typescript-eslint/restrict-template-expressions': ['error', { allowNumber: true }],
     },
@@ -40,6 +42,8 @@ export default defineConfig(
     },
   },
   { files: ['editor/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended] },
+  // Module augmentation needs interfaces.
+  { files: ['**/*.d.ts'], rules: { '@typescript-eslint/consistent-type-definitions': 'off' } },
   {
     // Tests assert on parsed JSON, which has no static type.
     files: TEST_FILES,

@@ -5,7 +5,7 @@ import { createApiClient, type SendRequest } from './api-client.ts';
 
 export const SERVER_DIRECTORY = new URL('../..', import.meta.url);
 
-const SOURCE_ARGUMENTS = ['--import', 'tsx', 'src/main.ts'];
+export const SOURCE_ARGUMENTS = ['--import', 'tsx', 'src/main.ts'];
 
 export type ServerProcess = {
   url: string;

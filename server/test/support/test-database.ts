@@ -1,4 +1,4 @@
-import { afterAll, beforeAll, beforeEach } from 'vitest';
+import { afterAll, beforeAll, beforeEach, onTestFinished } from 'vitest';
 import { createDatabaseIfMissing, dropDatabase, generateTemporaryDatabaseUrl } from '../../dev/databases.ts';
 import { rotateCatalogEpoch } from '../../src/catalog/state.ts';
 import { closeDatabase, createDatabase, type Database } from '../../src/database/client.ts';
@@ -19,8 +19,15 @@ const TABLES = [
   schema.images,
 ];
 
+type TestDatabase = { database: Database; databaseUrl: string };
+
+async function destroyDatabase({ database, databaseUrl }: TestDatabase): Promise<void> {
+  await closeDatabase(database);
+  await dropDatabase(databaseUrl);
+}
+
 /** Gives the calling test file its own database, which is emptied before each test. */
-export function setUpTestDatabase(): { database: Database; databaseUrl: string } {
+export function setUpTestDatabase(): TestDatabase {
   const databaseUrl = generateTemporaryDatabaseUrl();
   const database = createDatabase(databaseUrl);
 
@@ -32,10 +39,16 @@ export function setUpTestDatabase(): { database: Database; databaseUrl: string }
     for (const table of TABLES) await database.delete(table);
     await rotateCatalogEpoch(database);
   });
-  afterAll(async () => {
-    await closeDatabase(database);
-    await dropDatabase(databaseUrl);
-  });
+  afterAll(() => destroyDatabase({ database, databaseUrl }));
 
+  return { database, databaseUrl };
+}
+
+/** Returns a database without a schema, which is dropped when the calling test finishes. */
+export async function createEmptyDatabase(): Promise<TestDatabase> {
+  const databaseUrl = generateTemporaryDatabaseUrl();
+  const database = createDatabase(databaseUrl);
+  await createDatabaseIfMissing(databaseUrl);
+  onTestFinished(() => destroyDatabase({ database, databaseUrl }));
   return { database, databaseUrl };
 }
