@@ -1,4 +1,4 @@
-import type { z } from '@hono/zod-openapi';
+import { z } from '@hono/zod-openapi';
 import type { LocalizedText } from '../common/localized-text.ts';
 import type { Message } from './api-error.ts';
 
@@ -15,6 +15,12 @@ const INVALID_MESSAGE: LocalizedText = {
   zh: '请输入有效的内容。',
   ko: '올바른 형식으로 입력해 주세요.',
 };
+
+const EMPTY_INPUTS: unknown[] = [undefined, null, ''];
+const EMPTY_INPUT_ISSUE_MESSAGE = 'Required';
+
+// Zod shows an issue's input only to an error map.
+z.config({ customError: ({ input }) => (EMPTY_INPUTS.includes(input) ? EMPTY_INPUT_ISSUE_MESSAGE : undefined) });
 
 function getMaximumMessage({ origin, maximum }: z.core.$ZodIssueTooBig): LocalizedText {
   const limit = String(maximum);
@@ -47,7 +53,7 @@ function getMinimumMessage({ origin, minimum }: z.core.$ZodIssueTooSmall): Local
   const limit = String(minimum);
   switch (origin) {
     case 'string':
-      return minimum === 1 ? REQUIRED_MESSAGE : INVALID_MESSAGE;
+      return INVALID_MESSAGE;
     case 'array':
       return {
         ja: `${limit}件以上にしてください。`,
@@ -68,6 +74,7 @@ function getMinimumMessage({ origin, minimum }: z.core.$ZodIssueTooSmall): Local
 type CustomIssueParams = { message?: Message };
 
 function getIssueMessage(issue: z.core.$ZodIssue): Message {
+  if (issue.code !== 'custom' && issue.message === EMPTY_INPUT_ISSUE_MESSAGE) return REQUIRED_MESSAGE;
   switch (issue.code) {
     case 'too_big':
       return getMaximumMessage(issue);
