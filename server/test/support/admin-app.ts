@@ -1,14 +1,9 @@
 import { beforeEach } from 'vitest';
+import { createFileForm } from './admin-files.ts';
 import { insertUser } from './fixtures.ts';
 import { setUpTestApp } from './test-app.ts';
 
 export const EDITOR_NAME = '観光課';
-
-export function createFileForm(content: string | Uint8Array): FormData {
-  const form = new FormData();
-  form.set('file', new File([Buffer.from(content)], 'upload'));
-  return form;
-}
 
 /** Like `setUpTestApp`, with functions that call the editor API as a signed-in editor. */
 export function setUpAdminApp() {

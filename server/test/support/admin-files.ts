@@ -6,6 +6,12 @@ import type { Position } from '../../src/common/geo.ts';
 
 type CsvRecord = Record<string, string | number>;
 
+export function createFileForm(content: string | Uint8Array): FormData {
+  const form = new FormData();
+  form.set('file', new File([Buffer.from(content)], 'upload'));
+  return form;
+}
+
 /** The keys of the first record are the header. */
 export function createCsv(records: CsvRecord[]): string {
   return stringify(records, { header: true });
