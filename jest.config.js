@@ -1,3 +1,6 @@
+// The device is 16 or 17 hours behind Japan in every test, so a date read in the device's zone fails.
+process.env.TZ = 'America/Los_Angeles';
+
 /** Packages that publish ES modules or untranspiled source, by name prefix. */
 const UNTRANSPILED_PACKAGES = [
   '@?expo',
