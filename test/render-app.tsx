@@ -1,6 +1,6 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
-import type { PropsWithChildren } from 'react';
+import { Profiler, type PropsWithChildren } from 'react';
 
 import { AppProviders } from '@/components/shell/app-providers';
 import type { Language } from '@/services/api-types';
@@ -18,11 +18,19 @@ type RenderAppOptions = {
   initialUrl?: string;
   /** Null leaves the stored preference as it is, so a new device shows the language picker. */
   language?: Language | null;
+  /** Called each time React commits a render. */
+  onRender?: () => void;
 };
 
 /** Advances the fake timers, and runs the promises and renders that result. */
 export async function advanceTime(durationMs: number) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Presses the control with this role and accessible name, and waits for what follows at once. */
+export async function pressControl(role: string, name: string | RegExp) {
+  await fireEvent.press(screen.getByRole(role, { name }));
+  await advanceTime(0);
 }
 
 /** Launches the whole app with fake timers, and waits for its first sync. */
@@ -35,7 +43,9 @@ export async function renderApp(options: RenderAppOptions = {}) {
   function Providers({ children }: PropsWithChildren) {
     return (
       <AppProviders device={device} stores={stores}>
-        {children}
+        <Profiler id="app" onRender={() => options.onRender?.()}>
+          {children}
+        </Profiler>
       </AppProviders>
     );
   }
