@@ -66,3 +66,12 @@ body {
   margin-right: 6px;
   border-radius: 6px;
 }
+
+/* React Native's defaults: text starts at the left, and later siblings paint over earlier ones. */
+#root button,
+[role='dialog'] button {
+  text-align: start;
+}
+:where(span) {
+  position: relative;
+}

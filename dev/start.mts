@@ -7,6 +7,8 @@ const API_URL = 'http://localhost:3000';
 const METRO_PORT = 8081;
 const PREVIEW_PORT = 8082;
 const WAIT_FOR_SERVER = `wait-on ${API_URL}/health`;
+// Expo's development server calls Promise.withResolvers, which Node 20, the default of some distributions, lacks.
+const EXPO_ENVIRONMENT = { NODE_OPTIONS: '--require core-js/actual/promise/with-resolvers', BROWSER: 'none' };
 
 if (!existsSync('server/node_modules')) {
   console.error('The server packages are not installed. Run: npm ci --prefix server');
@@ -24,8 +26,16 @@ console.log(`
 const { result } = concurrently(
   [
     { name: 'server', command: 'npm run --silent dev', cwd: 'server' },
-    { name: 'metro', command: `${WAIT_FOR_SERVER} && expo start --offline --dev-client --port ${METRO_PORT}` },
-    { name: 'preview', command: `${WAIT_FOR_SERVER} && expo start dev --offline --port ${PREVIEW_PORT}` },
+    {
+      name: 'metro',
+      command: `${WAIT_FOR_SERVER} && expo start --offline --dev-client --port ${METRO_PORT}`,
+      env: EXPO_ENVIRONMENT,
+    },
+    {
+      name: 'preview',
+      command: `${WAIT_FOR_SERVER} && expo start dev --offline --port ${PREVIEW_PORT}`,
+      env: EXPO_ENVIRONMENT,
+    },
   ],
   { killOthersOn: ['failure', 'success'], raw: true },
 );

@@ -40,6 +40,8 @@ export function SearchScreen({ autoFocus, ...options }: SpotSearchOptions & { au
   const resultList =
     spots.length > 0 ? (
       <SpotResults
+        // Recycled rows keep their old focus order, so a different arrangement mounts a new list.
+        key={`${sort}:${sections[0]?.titleKey}`}
         sections={sections}
         scrollResetKey={JSON.stringify([query, sort, filters])}
         filters={filters}

@@ -31,7 +31,7 @@ export function LanguageScreen(): ReactElement {
           <Image
             source={sunsetImage}
             accessibilityLabel=""
-            contentPosition={{ top: '60%' }}
+            contentPosition={{ top: '45%' }}
             style={StyleSheet.absoluteFill}
           />
           <Text

@@ -30,7 +30,7 @@ export const TABS = [
 
 const BAR_RADIUS = TAB_BAR_HEIGHT / 2;
 /** On Android the blur view only tints, so the fill has to hide the content behind the labels. */
-const FILL_OPACITY = Platform.OS === 'android' ? 0.94 : 0.6;
+const FILL_OPACITY = Platform.OS === 'android' ? 0.94 : 0.72;
 
 export function TabBar({ state, emitter, navigateToTab }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();

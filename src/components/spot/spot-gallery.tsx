@@ -37,6 +37,7 @@ export function SpotGallery({ spot }: { spot: Spot }): ReactElement {
             key={photoIndex}
             aria-label={t('spot.enlargePhoto', { number: photoIndex + 1, total: photoCount })}
             width={pageWidth}
+            height="100%"
             onPress={() => router.push({ pathname: '/spots/[spotId]/photos', params: { spotId: spot.id, photoIndex } })}
           >
             <SpotImage spot={spot} size="detail" photoIndex={photoIndex} />

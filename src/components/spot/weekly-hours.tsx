@@ -1,5 +1,5 @@
 import { XStack } from '@tamagui/stacks';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Text } from '@/components/ui/text';
@@ -11,22 +11,31 @@ import { DAYS_OF_WEEK, formatTimeRange, getTimeRanges } from '@/lib/opening-hour
 import type { OpeningRule } from '@/services/api-types';
 
 /** The hours of the seven days from today, so that a change of season within them shows. */
-export function WeeklyHours({ rules }: { rules: readonly OpeningRule[] }): ReactElement[] {
+export function WeeklyHours({ rules }: { rules: readonly OpeningRule[] }): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const today = useJapanDate();
 
-  return DAYS_OF_WEEK.map((dayOffset) => {
+  const days = DAYS_OF_WEEK.map((dayOffset) => {
     const date = addDays(today, dayOffset);
     const timeRanges = getTimeRanges(rules, date, getWeekday(date));
-    const weight = dayOffset === 0 ? 'bold' : 'regular';
+    return { date, hours: timeRanges.map(formatTimeRange).join(', ') };
+  });
+
+  const todayHours = days[0]?.hours;
+  if (todayHours && days.every(({ hours }) => hours === todayHours)) {
+    return <Text>{t('spot.hours.daily', { hours: todayHours })}</Text>;
+  }
+
+  return days.map(({ date, hours }) => {
+    const weight = date === today ? 'bold' : 'regular';
     return (
       <XStack key={date} gap={8}>
         <Text weight={weight} flex={1}>
           {formatDate(date, 'weekday', language)}
         </Text>
         <Text weight={weight} flex={4}>
-          {timeRanges.map(formatTimeRange).join(', ') || t('spot.hours.closed')}
+          {hours || t('spot.hours.closed')}
         </Text>
       </XStack>
     );

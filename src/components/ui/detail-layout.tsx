@@ -77,6 +77,7 @@ export function DetailLayout({
       <ScrollView
         ref={scrollRef}
         bounces={false}
+        keyboardShouldPersistTaps="handled"
         scrollEventThrottle={32}
         onScroll={({ nativeEvent }) => handleScroll(nativeEvent)}
       >

@@ -33,6 +33,7 @@ export function Text({ variant = 'body', weight, language, ...textProps }: TextP
       color="$text"
       fontSize={fontSize}
       lineHeight={lineHeight}
+      lineBreakStrategyIOS="hangul-word"
       style={getFontStyle(language ?? uiLanguage, weight ?? defaultWeight)}
       {...textProps}
     />

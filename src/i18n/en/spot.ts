@@ -41,6 +41,7 @@ export const spot = {
   website: 'Website',
   hours: {
     title: 'Hours (Japan time)',
+    daily: 'Every day, {{hours}}',
     openUntil: 'Open until {{time}}',
     openAllDay: 'Open 24 hours',
     opensAt: 'Opens at {{time}}',

@@ -43,6 +43,7 @@ export const spot: Catalog['spot'] = {
   website: 'ウェブサイト',
   hours: {
     title: '営業時間',
+    daily: '毎日 {{hours}}',
     openUntil: '営業中・{{time}}まで',
     openAllDay: '24時間営業',
     opensAt: '{{time}}から営業',

@@ -43,6 +43,7 @@ export const spot: Catalog['spot'] = {
   website: '웹사이트',
   hours: {
     title: '영업시간(일본 시간)',
+    daily: '매일 {{hours}}',
     openUntil: '{{time}}까지 영업',
     openAllDay: '24시간 영업',
     opensAt: '{{time}}에 영업 시작',

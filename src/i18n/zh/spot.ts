@@ -43,6 +43,7 @@ export const spot: Catalog['spot'] = {
   website: '网站',
   hours: {
     title: '营业时间（日本时间）',
+    daily: '每天 {{hours}}',
     openUntil: '营业至 {{time}}',
     openAllDay: '24小时开放',
     opensAt: '{{time}} 开始营业',
