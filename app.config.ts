@@ -42,7 +42,13 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   icon: './assets/icons/app-icon.png',
   locales: Object.fromEntries(Object.entries(nativeStrings).map(([tag, strings]) => [tag, createLocale(strings)])),
-  ios: { bundleIdentifier: applicationId, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: applicationId,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: isDevelopmentBuild },
+    },
+  },
   android: {
     package: applicationId,
     adaptiveIcon: {
@@ -86,6 +92,7 @@ const config: ExpoConfig = {
       {
         locationWhenInUsePermission: nativeStrings.en.location,
         locationAlwaysPermission: false,
+        locationFullAccuracyPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
         motionUsagePermission: nativeStrings.en.motion,
       },
