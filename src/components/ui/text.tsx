@@ -27,12 +27,14 @@ export type TextProps = Omit<TamaguiTextProps, 'fontFamily' | 'fontWeight' | 'st
 export function Text({ variant = 'body', weight, language, ...textProps }: TextProps): ReactElement {
   const uiLanguage = useLanguage();
   const { fontSize, lineHeight, weight: defaultWeight } = VARIANTS[variant];
+  const headingLevel = variant === 'display' ? 1 : 2;
 
   return (
     <TamaguiText
       color="$text"
       fontSize={fontSize}
       lineHeight={lineHeight}
+      aria-level={textProps.role === 'heading' ? headingLevel : undefined}
       lineBreakStrategyIOS="hangul-word"
       style={getFontStyle(language ?? uiLanguage, weight ?? defaultWeight)}
       {...textProps}
