@@ -175,6 +175,15 @@ describe('municipal columns', () => {
     expect(spot).toMatchObject({ openingHours: [], hoursNote: { ja: expectedNote } });
   });
 
+  it('keeps the stored fee and hours note when the file has only a base fee and weekdays', async () => {
+    const storedFields = { feeText: createText('大人800円、小人400円'), hoursNote: createText('入場は17時まで') };
+    await insertSpot(database, storedFields);
+
+    const spot = await importSpot(createCsv([{ ...CASTLE, '料金(基本)': 800, 利用可能曜日: '土日' }]));
+
+    expect(spot).toMatchObject(storedFields);
+  });
+
   it('reports a row in another prefecture as outside the region', async () => {
     const [row] = await importRows(createCsv([{ 名称: '岡山城', 住所: '岡山市北区', 緯度: 34.665, 経度: 133.936 }]));
 
@@ -189,6 +198,12 @@ describe('municipal columns', () => {
 });
 
 describe("the clerk's options", () => {
+  it('names the required field for which no column is recognized', async () => {
+    const [row] = await importRows('物件,エリア,緯度,経度\n松江城,松江,35.4752,133.0506');
+
+    expect(row.errors).toEqual([expect.stringContaining('Name (Japanese): No column')]);
+  });
+
   it('maps unknown titles with columnKeys', async () => {
     const csv = '番号,物件,どこ,Y,X\n1,松江城,松江,35.4752,133.0506';
 

@@ -37,7 +37,7 @@ export function TrackPreview({ track, onLoad, onRestart }: TrackPreviewProps): R
           {t('imports.track.outsideRegion')}
         </Alert>
       ) : (
-        <BaseMap height={280} points={(line ?? track.line).polyline.map(toCoordinates)}>
+        <BaseMap height={320} points={[...(line ?? track.line).polyline.map(toCoordinates), ...stops]}>
           <Polyline
             positions={track.sections.map((section) => section.polyline.map(toCoordinates))}
             color={getColor('neutral')}
@@ -59,7 +59,7 @@ export function TrackPreview({ track, onLoad, onRestart }: TrackPreviewProps): R
         />
       )}
       <Group justify="flex-end" gap="sm" mt="xs">
-        <Button variant="subtle" color="gray" mr="auto" onClick={onRestart}>
+        <Button variant="default" mr="auto" onClick={onRestart}>
           {t('imports.file.chooseAnother')}
         </Button>
         {line?.isInsideRegion && (
@@ -101,6 +101,7 @@ function GapChoice({ track, line, onChange }: GapChoiceProps): ReactNode {
           <Radio
             key={label}
             name="track-line"
+            styles={{ radio: { borderColor: getColor('neutral') } }}
             label={label}
             checked={value === line}
             onChange={() => onChange(value)}

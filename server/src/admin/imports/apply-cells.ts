@@ -10,9 +10,12 @@ import type { Cells, Column, RowProblem, SpreadsheetLayout } from './layout.ts';
 /** `fields` is absent if the row is invalid; otherwise `problems` names the cells that were skipped. */
 type CellsResult = { fields?: ContentFields; problems: RowProblem[] };
 
+function checkMissingValue(draft: object, column: Column, text: string | undefined): StaffText | undefined {
+  return get(draft, column.key) ? undefined : column.describeMissingValue?.(text !== undefined);
+}
+
 /** Writes the value of text into draft, or returns the reason why it cannot be imported. */
 function applyCell(draft: object, column: Column, text: string, storedFields?: ContentFields): StaffText | undefined {
-  if (text === '') return get(draft, column.key) ? undefined : column.missingValueMessage;
   const storedText = storedFields ? normalizeCellText(column.format(storedFields)) : '';
   if (text === storedText) return undefined;
   if (hasLostCharacters(text, storedText, column.key)) return ROW_MESSAGES.lostCharacters;
@@ -23,10 +26,12 @@ function applyCell(draft: object, column: Column, text: string, storedFields?: C
 }
 
 /** Applies cells to storedFields, or to a new item, and validates the result as the editor's form would. */
-export function applyCells(layout: SpreadsheetLayout, cells: Cells, storedFields?: ContentFields): CellsResult {
+export function applyCells(layout: SpreadsheetLayout, fileCells: Cells, storedFields?: ContentFields): CellsResult {
+  const cells = layout.completeCells(fileCells, storedFields);
   const draft = storedFields ? structuredClone(storedFields) : layout.createDefaultFields(cells);
   const problems = layout.columns.flatMap((column) => {
-    const message = applyCell(draft, column, cells[column.key] ?? '', storedFields);
+    const text = cells[column.key];
+    const message = text ? applyCell(draft, column, text, storedFields) : checkMissingValue(draft, column, text);
     return message ? { columnKey: column.key, message, isBlocking: column.isRequired } : [];
   });
   if (problems.some((problem) => problem.isBlocking)) return { problems };

@@ -13,7 +13,7 @@ const LANGUAGE_NAMES: Record<Language, StaffText> = {
 };
 
 export const TEXT_COLUMN_WIDTH = 36;
-export const REQUIRED_OPTIONS = { isRequired: true, missingValueMessage: ROW_MESSAGES.emptyCell };
+export const REQUIRED_OPTIONS = { isRequired: true, describeMissingValue: ROW_MESSAGES.missingValue };
 
 /** Returns one column a language. A title without a language means Japanese, and only Japanese can be required. */
 export function createTextColumns<Fields>(
@@ -45,6 +45,6 @@ export function createCityColumn(language: StaffLanguage): Column<{ city: City }
     parse: parseCity,
     formatHint: FORMAT_HINTS.city,
     isRequired: true,
-    missingValueMessage: ROW_MESSAGES.missingCity,
+    describeMissingValue: () => ROW_MESSAGES.missingCity,
   };
 }

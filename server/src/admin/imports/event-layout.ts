@@ -29,7 +29,7 @@ function createEventColumns(language: StaffLanguage, venues: VenueIndex): Column
       aliases: ['開催日', '日付', 'Date'],
       format: (event) => event.startDate,
       ...DATE_OPTIONS,
-      missingValueMessage: ROW_MESSAGES.emptyCell,
+      describeMissingValue: ROW_MESSAGES.missingValue,
     },
     { key: 'endDate', title: { ja: '終了日', en: 'End date' }, format: (event) => event.endDate, ...DATE_OPTIONS },
     createCityColumn(language),

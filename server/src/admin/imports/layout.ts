@@ -23,8 +23,8 @@ export type Column<Fields = ContentFields> = ColumnHeading & {
   formatHint?: StaffText;
   /** A fault in a required column makes the row an error. In any other column, only the cell is skipped. */
   isRequired?: boolean;
-  /** The fault of an empty cell whose field has neither a stored nor a default value. */
-  missingValueMessage?: StaffText;
+  /** Returns the fault of a field that gets no value from the file, the stored item or the defaults. */
+  describeMissingValue?: (isColumnPresent: boolean) => StaffText;
 };
 
 /** Everything in which imports and exports differ between spots and events. */
@@ -34,8 +34,8 @@ export type SpreadsheetLayout<Fields extends ContentFields = ContentFields> = {
   columns: Column<Fields>[];
   /** Columns of the municipal formats that have no field of their own. */
   sourceColumns: ColumnHeading[];
-  /** Fills empty cells of `columns` from the cells of `sourceColumns`. */
-  completeCells(cells: Cells): Cells;
+  /** Derives cells of `columns` from other cells. In place of an empty cell, this must not replace stored text. */
+  completeCells(cells: Cells, storedFields?: Fields): Cells;
   /** Returns the fields that a new item has before its cells are applied. */
   createDefaultFields(cells: Cells): Partial<Fields>;
   /** A row without a known ID matches the items that have its key and for which `isMatch` holds. */

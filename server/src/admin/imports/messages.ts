@@ -4,7 +4,13 @@ import type { StaffText } from '../staff-language.ts';
 const MAX_QUOTED_LENGTH = 40;
 
 export const ROW_MESSAGES = {
-  emptyCell: { ja: '空欄です。入力してください。', en: 'This is empty, but a value is required.' },
+  missingValue: (isColumnPresent: boolean): StaffText =>
+    isColumnPresent
+      ? { ja: '空欄です。入力してください。', en: 'This is empty, but a value is required.' }
+      : {
+          ja: 'この項目の列がありません。「列の対応」で選ぶか、ファイルに列を追加してください。',
+          en: 'No column has this required field. Choose one under "Match columns", or add it to the file.',
+        },
   unreadableCell: (text: string, formatHint: StaffText = { ja: '', en: '' }): StaffText => {
     const quotedText = truncate(text, { length: MAX_QUOTED_LENGTH, omission: '…' });
     return {

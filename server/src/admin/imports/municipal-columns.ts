@@ -1,6 +1,6 @@
 // The columns of both generations of the national open-data formats 観光施設一覧 and イベント一覧 that need conversion.
 import type { City } from '../../common/taxonomy.ts';
-import { websiteSchema } from '../spots/schemas.ts';
+import { websiteSchema, type SpotFields } from '../spots/schemas.ts';
 import { foldText } from '../spreadsheets/cell-text.ts';
 import { parseOpeningHours } from './cells/hours-cell.ts';
 import { parseCity } from './cells/terms.ts';
@@ -53,13 +53,14 @@ export function formatEventNote(cells: Cells): string {
  * Weekdays and both times become opening hours, unless the note gives other times for some days or seasons. Anything
  * less certain stays text in the note, because the app would show a guess as "Open".
  */
-function getHoursCells(cells: Cells): Cells {
+function getHoursCells(cells: Cells, storedNote = ''): Cells {
   const { openWeekdays, startTime, endTime, 'hoursNote.ja': note = '' } = cells;
   const hoursText = joinTexts([openWeekdays, formatTimes(cells)], ' ');
   if (cells.openingHours || !hoursText) return {};
   const hasOtherTimes = /\d(時|分|時半|:\d\d)\s*(~|-|から)/.test(foldText(note));
   const isUnambiguous = !hasOtherTimes && startTime !== endTime && parseOpeningHours(hoursText) !== undefined;
-  return isUnambiguous ? { openingHours: hoursText } : { 'hoursNote.ja': joinTexts([hoursText, note], '\n') };
+  if (isUnambiguous) return { openingHours: hoursText };
+  return storedNote && !note ? {} : { 'hoursNote.ja': joinTexts([hoursText, note], '\n') };
 }
 
 function formatBaseFee(text = ''): string {
@@ -68,12 +69,12 @@ function formatBaseFee(text = ''): string {
   return Number(digits) === 0 ? '無料' : `${Number(digits).toLocaleString('ja')}円`;
 }
 
-export function completeSpotCells(cells: Cells): Cells {
+export function completeSpotCells(cells: Cells, storedSpot?: SpotFields): Cells {
   const address = cells['addressText.ja'];
   return {
     ...cells,
-    ...getHoursCells(cells),
+    ...getHoursCells(cells, storedSpot?.hoursNote.ja),
     'addressText.ja': address && joinTexts([address, cells.building], ' '),
-    'feeText.ja': cells['feeText.ja'] || formatBaseFee(cells.baseFee),
+    'feeText.ja': cells['feeText.ja'] || (storedSpot?.feeText.ja ? '' : formatBaseFee(cells.baseFee)),
   };
 }

@@ -64,8 +64,7 @@ export function createRowPlanner(
     return { rowStatus: 'create', fields, problems };
   }
 
-  return function planRow(rowNumber, fileCells) {
-    const cells = layout.completeCells(fileCells);
+  return function planRow(rowNumber, cells) {
     // An unknown ID is no fault: the municipal formats have an ID column of their own.
     const itemWithId = itemsById.get(cells.id ?? '');
     if (itemWithId) return planMatchedRow(rowNumber, cells, itemWithId);
