@@ -25,9 +25,7 @@ async function takeAndSavePhoto(page: Page) {
 async function getSingleGalleryImage(app: PreviewApp) {
   const { galleryImages } = await app.getControls();
   expect(galleryImages.length).toBe(1);
-  const image = Buffer.from(String(galleryImages[0]).replace('data:image/jpeg;base64,', ''), 'base64');
-  await sharp(image).toFile(test.info().outputPath('saved-photo.jpg'));
-  return image;
+  return Buffer.from(String(galleryImages[0]).replace('data:image/jpeg;base64,', ''), 'base64');
 }
 
 /** Compares `image` with the overlay where that is opaque, and with the center-cropped scene where it is transparent. */

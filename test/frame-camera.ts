@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createFakeApi } from './fake-api';
 import { createFakeDevice } from './fake-device';
 import { createFrame, createText } from './fixtures';
-import { advanceTime, renderApp } from './render-app';
+import { pressControl, renderApp } from './render-app';
 
 export const PORTRAIT_FRAME = createFrame();
 export const LANDSCAPE_FRAME = createFrame({
@@ -27,9 +27,8 @@ export function getButton(name: string) {
   return screen.getByRole('button', { name });
 }
 
-export async function pressButton(name: string) {
-  await fireEvent.press(getButton(name));
-  await advanceTime(0);
+export function pressButton(name: string) {
+  return pressControl('button', name);
 }
 
 /** Launches the app on the Frames tab, with the camera permission granted. */

@@ -28,10 +28,11 @@ export function useShutter({ cameraRef, isEnabled, timerSeconds, onCapture }: Sh
   const [isCapturing, setIsCapturing] = useState(false);
   const { remainingSeconds, startTimer, cancelTimer } = useSelfTimer(isEnabled, () => setIsCapturing(true));
 
+  const notifyCapture = useEffectEvent(onCapture);
   const runCapture = useEffectEvent(async (signal: AbortSignal) => {
     if (!cameraRef.current) return;
     try {
-      onCapture(await capturePhoto(cameraRef.current, files, signal));
+      notifyCapture(await capturePhoto(cameraRef.current, files, signal));
     } catch {
       if (!signal.aborted) showToast({ message: t('frame.camera.captureFailed') });
     }

@@ -37,9 +37,11 @@ describe('getViewfinderLayout', () => {
 });
 
 describe('getCompositeLayoutSize', () => {
-  it.each([2, 2.625, 3])('yields 1536 by 2048 pixels at a pixel ratio of %d', (pixelRatio) => {
-    const { width, height } = getCompositeLayoutSize('portrait', pixelRatio);
-
-    expect([width * pixelRatio, height * pixelRatio]).toEqual([expect.closeTo(1536), expect.closeTo(2048)]);
+  it.each([
+    { pixelRatio: 2, width: 768, height: 1024 },
+    { pixelRatio: 2.625, width: 585, height: 780 },
+    { pixelRatio: 3, width: 512, height: 683 },
+  ])('returns $width by $height points at a pixel ratio of $pixelRatio', ({ pixelRatio, width, height }) => {
+    expect(getCompositeLayoutSize('portrait', pixelRatio)).toEqual({ width, height });
   });
 });

@@ -22,10 +22,13 @@ export function getFrameAspectRatio(orientation: FrameOrientation): number {
   return width / height;
 }
 
-/** Returns the layout size, in points, of a view whose capture has the composite's pixel size. */
+/**
+ * Returns the layout size of a view whose capture is within a point of the composite's pixel size. It is in whole
+ * points, because iOS can round a fractional size up and leave a blank line along the edge of the capture.
+ */
 export function getCompositeLayoutSize(orientation: FrameOrientation, pixelRatio: number): Size {
   const { width, height } = COMPOSITE_PIXEL_SIZES[orientation];
-  return { width: width / pixelRatio, height: height / pixelRatio };
+  return { width: Math.round(width / pixelRatio), height: Math.round(height / pixelRatio) };
 }
 
 /** Returns the largest size with the frame's aspect ratio that fits in `availableSize`. */

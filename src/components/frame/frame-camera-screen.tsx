@@ -22,12 +22,12 @@ export function FrameCameraScreen({ initialFrameId }: { initialFrameId: string }
   return (
     <Theme name="dark">
       <LightStatusBar />
-      {photo && <PhotoPreview photo={photo} onRetake={() => setPhoto(null)} />}
-      {!photo && frame && (
-        <CameraPermissionBoundary>
+      <CameraPermissionBoundary>
+        {photo && <PhotoPreview photo={photo} onRetake={() => setPhoto(null)} />}
+        {!photo && frame && (
           <FrameCamera frame={frame} settings={settings} onSelectFrame={setFrameId} onCapture={setPhoto} />
-        </CameraPermissionBoundary>
-      )}
+        )}
+      </CameraPermissionBoundary>
     </Theme>
   );
 }

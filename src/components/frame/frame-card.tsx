@@ -26,7 +26,7 @@ export function FrameCard({ frame }: { frame: Frame }): ReactElement {
     >
       <FrameThumbnail frame={frame} width="100%" />
       <XStack minHeight="$touch" alignItems="center" gap={6} paddingHorizontal={12} paddingVertical={8}>
-        <ContentText text={frame.name} weight="semibold" flex={1} textAlign="left" />
+        <ContentText text={frame.name} weight="semibold" flex={1} />
         {frame.mascot && <Icon icon={Cat} size={18} color="accent" />}
       </XStack>
     </Pressable>
