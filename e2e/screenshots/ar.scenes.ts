@@ -6,7 +6,7 @@ import { defineScene, type SceneContext } from './define-scene';
 
 const IZUMOSHI_STATION = POSITION_PRESETS['Izumoshi Station'];
 const SOUTH_OF_FORMER_TAISHA_STATION = { lat: 35.384, lng: 132.6905 };
-const MIDDLE_OF_LAKE_SHINJI = { lat: 35.445, lng: 132.95 };
+const WESTERN_LAKE_SHINJI = { lat: 35.44, lng: 132.91 };
 
 async function showLabels({ app, page }: SceneContext, controls: LaunchOptions['controls'] = {}) {
   await launchArViewer(app, controls);
@@ -107,7 +107,7 @@ defineMessageScene('ar-locating', { controls: { position: null } }, (t) => t('ar
 defineMessageScene('ar-location-timeout', { controls: { position: null } }, (t) => t('ar.status.timeout.title'));
 defineMessageScene('ar-ground', { controls: { pitchDegrees: -70 } }, (t) => t('ar.status.ground.title'));
 defineMessageScene('ar-sky', { controls: { pitchDegrees: 70 } }, (t) => t('ar.status.sky.title'));
-defineMessageScene('ar-empty', { controls: { position: MIDDLE_OF_LAKE_SHINJI } }, (t) =>
+defineMessageScene('ar-empty', { controls: { position: WESTERN_LAKE_SHINJI } }, (t) =>
   t('ar.empty.title', { rangeKm: 2 }),
 );
 defineMessageScene('ar-outside-region', { controls: { position: POSITION_PRESETS['Tokyo Station'] } }, (t) =>

@@ -1,11 +1,11 @@
 import { View } from '@tamagui/core';
 import { type ReactElement, useState } from 'react';
 import { useWindowDimensions, View as NativeView } from 'react-native';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { CompassStrip } from '@/components/ar/compass-strip';
+import { COMPASS_STRIP_HEIGHT, CompassStrip } from '@/components/ar/compass-strip';
 import { EdgeHints } from '@/components/ar/edge-hints';
-import { GenreFilter } from '@/components/ar/genre-filter';
+import { GENRE_FILTER_HEIGHT, GenreFilter } from '@/components/ar/genre-filter';
 import { GroupSheet } from '@/components/ar/group-sheet';
 import { LabelLayer } from '@/components/ar/label-layer';
 import { getLabelHeight } from '@/components/ar/label-metrics';
@@ -22,21 +22,23 @@ import { useTabBarInset } from '@/hooks/use-tab-bar-inset';
 import { getLabelStack, type LabelArea } from '@/lib/ar-label-geometry';
 import { type ArTarget, layOutArTargets } from '@/lib/ar-layout';
 import { getArViewport } from '@/lib/ar-projection';
-import { CARD_GAP } from '@/lib/theme';
+
+const LABEL_AREA_MARGIN = 4;
 
 /** The camera with its overlays. The labels get the height that the controls leave, so they never overlap them. */
 export function ArViewer({ onSensorsUnavailable }: { onSensorsUnavailable: () => void }): ReactElement {
   const { camera } = useDevice();
   const cameraStatus = useCameraStatus('back');
-  const frame = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
   const tabBarInset = useTabBarInset();
-  const { fontScale } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const query = useArQuery();
-  const [labelArea, setLabelArea] = useState<LabelArea>({ y: 0, height: frame.height });
+  // Starting from the area's known top keeps labels from changing rows once it has been measured.
+  const areaTop = insets.top + COMPASS_STRIP_HEIGHT + GENRE_FILTER_HEIGHT + LABEL_AREA_MARGIN;
+  const [labelArea, setLabelArea] = useState<LabelArea>({ y: areaTop, height: height / 2 });
   const [group, setGroup] = useState<{ targets: ArTarget[]; isOpen: boolean }>({ targets: [], isOpen: false });
 
-  const viewport = getArViewport(frame);
+  const viewport = getArViewport({ width, height });
   const stack = getLabelStack(labelArea, getLabelHeight(fontScale), viewport);
   const targets = query
     ? layOutArTargets(query, { rowCount: stack.rowCount, fieldOfViewDegrees: viewport.fieldOfViewDegrees })
@@ -55,7 +57,7 @@ export function ArViewer({ onSensorsUnavailable }: { onSensorsUnavailable: () =>
 
       <NativeView
         testID="ar-area"
-        style={{ flex: 1, marginVertical: CARD_GAP / 2 }}
+        style={{ flex: 1, marginVertical: LABEL_AREA_MARGIN }}
         onLayout={(event) => setLabelArea(event.nativeEvent.layout)}
       >
         {view && (

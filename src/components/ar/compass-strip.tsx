@@ -10,7 +10,7 @@ import { type ArViewport, getPointsPerDegree, getScreenX } from '@/lib/ar-projec
 import { normalizeDegrees } from '@/lib/geo';
 import { COMPACT_MAX_FONT_SCALE } from '@/lib/theme';
 
-const STRIP_HEIGHT = 42;
+export const COMPASS_STRIP_HEIGHT = 42;
 const TICK_HEIGHT = 16;
 const FADE_EDGE_DISTANCES = [10, 40];
 const MAJOR_STEP_DEGREES = 10;
@@ -72,7 +72,7 @@ export function CompassStrip({ headingDegrees, viewport }: CompassStripProps): R
   }));
 
   return (
-    <View testID="ar-compass" aria-hidden height={STRIP_HEIGHT} overflow="hidden">
+    <View testID="ar-compass" aria-hidden height={COMPASS_STRIP_HEIGHT} overflow="hidden">
       <Animated.View
         style={[
           styles.marks,

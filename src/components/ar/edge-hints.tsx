@@ -24,11 +24,14 @@ function EdgeHint({ side, target, headingDegrees }: EdgeHintProps): ReactElement
   // The hint is hidden while turning the other way is shorter.
   const visibilityStyle = useAnimatedStyle(() => {
     const isTargetOnLeft = getSignedAngleDegrees(headingDegrees.get(), bearingDegrees) < 0;
-    return { opacity: isTargetOnLeft === isLeft ? 1 : 0 };
+    return { display: isTargetOnLeft === isLeft ? 'flex' : 'none' };
   });
 
   return (
-    <Animated.View testID={`ar-hint-${side}`} style={[{ flexShrink: 1 }, visibilityStyle]}>
+    <Animated.View
+      testID={`ar-hint-${side}`}
+      style={[{ flexShrink: 1, marginLeft: isLeft ? 0 : 'auto' }, visibilityStyle]}
+    >
       <XStack
         flexDirection={isLeft ? 'row' : 'row-reverse'}
         height={HINT_HEIGHT}
@@ -61,7 +64,7 @@ export function EdgeHints({ view, headingDegrees }: EdgeHintsProps): ReactElemen
   const { left, right } = view ? findNextTargets(view) : {};
 
   return (
-    <XStack aria-hidden height={HINT_HEIGHT} justifyContent="space-between" gap="$cardGap">
+    <XStack aria-hidden height={HINT_HEIGHT} gap="$cardGap">
       {left && <EdgeHint side="left" target={left} headingDegrees={headingDegrees} />}
       {right && <EdgeHint side="right" target={right} headingDegrees={headingDegrees} />}
     </XStack>

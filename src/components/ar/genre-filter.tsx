@@ -15,7 +15,7 @@ import { COMPACT_MAX_FONT_SCALE } from '@/lib/theme';
 import type { Genre } from '@/services/api-types';
 
 /** The same whether the filter is open or closed, so that opening it doesn't move the labels. */
-const ROW_HEIGHT = 84;
+export const GENRE_FILTER_HEIGHT = 84;
 
 function FilterButton({ genre, onPress }: { genre: Genre | null; onPress: () => void }): ReactElement {
   const { t } = useTranslation();
@@ -53,7 +53,7 @@ export function GenreFilter({ trailing }: { trailing: ReactNode }): ReactElement
   }
 
   return (
-    <View height={ROW_HEIGHT} paddingTop={4}>
+    <View height={GENRE_FILTER_HEIGHT} paddingTop={4}>
       {isOpen ? (
         <GenreChips value={genre} onChange={selectGenre} isFloating />
       ) : (

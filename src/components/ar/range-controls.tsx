@@ -17,7 +17,7 @@ import { MAX_RANGE_KM } from '@/lib/ar-settings';
 import { COMPACT_MAX_FONT_SCALE } from '@/lib/theme';
 
 /** Fits the widest value, so that the slider keeps its length during a drag. */
-const VALUE_WIDTH = 66;
+const VALUE_WIDTH = 70;
 const TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: COMPACT_MAX_FONT_SCALE };
 
 function ModeIcon({ icon, isSelected }: { icon: IconComponent; isSelected: boolean }): ReactElement {
@@ -85,7 +85,7 @@ export function RangeControls(): ReactElement {
           </Text>
         </View>
         <RangeSlider />
-        <Text {...TEXT_PROPS} aria-hidden variant="footnote" language="en" color="$textSecondary" marginLeft={8}>
+        <Text {...TEXT_PROPS} aria-hidden variant="footnote" language="en" color="$textSecondary" marginLeft={12}>
           {MAX_RANGE_KM[mode]} km
         </Text>
       </XStack>

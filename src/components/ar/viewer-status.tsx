@@ -6,7 +6,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, ScrollView } from 'react-native';
 
-import { OVERLAY_BACKGROUND } from '@/components/ar/overlay-style';
 import { Button } from '@/components/ui/button';
 import { Icon, type IconComponent } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
@@ -40,7 +39,7 @@ function StatusCard({ icon, title, message, action }: StatusCardProps): ReactEle
         gap={6}
         padding={20}
         borderRadius={24}
-        backgroundColor={OVERLAY_BACKGROUND}
+        backgroundColor="$cardBackground"
       >
         <View
           width={52}

@@ -53,7 +53,7 @@ export const ar = {
       message: 'This usually takes a few seconds.',
     },
     timeout: {
-      title: 'Still looking for you',
+      title: 'Can’t find your location yet',
       message: 'Step outside or move away from tall buildings.',
     },
     ground: {
