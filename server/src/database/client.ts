@@ -1,6 +1,7 @@
 import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import type { PgDatabase } from 'drizzle-orm/pg-core';
 import pg from 'pg';
+import { isDatabaseUnavailableError } from './errors.ts';
 
 // Shorter than the app's 10-second timeout, so that a device receives the 503.
 const CONNECTION_TIMEOUT_MS = 8_000;
@@ -41,9 +42,13 @@ export async function runTransaction<Result>(
 ): Promise<Result> {
   const client = await database.$client.connect();
   try {
-    return await drizzle({ client, casing: 'snake_case' }).transaction(callback);
-  } finally {
+    const result = await drizzle({ client, casing: 'snake_case' }).transaction(callback);
     client.release();
+    return result;
+  } catch (error) {
+    // After a timeout the transaction may still be open, so that connection is destroyed instead of reused.
+    client.release(isDatabaseUnavailableError(error));
+    throw error;
   }
 }
 
