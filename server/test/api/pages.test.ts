@@ -77,7 +77,7 @@ describe('GET /share/spots/:id', () => {
     const { body } = await sendRequest('GET', '/share/spots/castle');
 
     expect(body).toContain('Closed for maintenance');
-    expect(body).not.toContain('Closed due to weather');
+    expect(body).not.toContain('Closed for bad weather');
   });
 
   it('shows a seasonal opening rule with its weekdays', async () => {

@@ -7,7 +7,7 @@ export const en = {
   cities: { izumo: 'Izumo', matsue: 'Matsue', yasugi: 'Yasugi', yonago: 'Yonago', sakaiminato: 'Sakaiminato' },
   genres: {
     sight: 'Sight',
-    shrine_temple: 'Shrine or temple',
+    shrine_temple: 'Shrine / temple',
     food: 'Food',
     shop: 'Shop',
     onsen: 'Onsen',
@@ -15,7 +15,7 @@ export const en = {
     nature: 'Nature',
   },
   closures: {
-    weather: 'Closed due to weather',
+    weather: 'Closed for bad weather',
     maintenance: 'Closed for maintenance',
     holiday: 'Closed for a holiday',
   },

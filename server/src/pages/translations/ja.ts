@@ -8,7 +8,7 @@ export const ja: Translations = {
   openInApp: 'くもじアプリで開く',
   cities: { izumo: '出雲', matsue: '松江', yasugi: '安来', yonago: '米子', sakaiminato: '境港' },
   genres: {
-    sight: '名所',
+    sight: '観光名所',
     shrine_temple: '神社・お寺',
     food: 'グルメ',
     shop: '買い物',

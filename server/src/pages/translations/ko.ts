@@ -8,15 +8,15 @@ export const ko: Translations = {
   openInApp: '구모지 앱에서 열기',
   cities: { izumo: '이즈모', matsue: '마쓰에', yasugi: '야스기', yonago: '요나고', sakaiminato: '사카이미나토' },
   genres: {
-    sight: '명소',
+    sight: '관광 명소',
     shrine_temple: '신사·사찰',
     food: '맛집',
     shop: '쇼핑',
     onsen: '온천',
-    lodging: '숙소',
+    lodging: '숙박',
     nature: '자연',
   },
-  closures: { weather: '기상 악화로 휴업', maintenance: '점검·공사로 휴업', holiday: '임시 휴업' },
+  closures: { weather: '기상 악화로 휴업', maintenance: '점검·공사로 휴업', holiday: '임시 휴무' },
   sections: {
     sights: '볼거리',
     hours: '운영 시간',
