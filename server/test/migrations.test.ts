@@ -1,16 +1,26 @@
-import { readdir, readFile } from 'node:fs/promises';
-import { generateDrizzleJson, generateMigration } from 'drizzle-kit/api';
-import { describe, expect, it } from 'vitest';
+import { execFileSync } from 'node:child_process';
+import { cp, mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { describe, expect, it, onTestFinished } from 'vitest';
 import { migrateDatabase } from '../src/database/migrate.ts';
-import * as schema from '../src/database/schema.ts';
+import { catalogState } from '../src/database/schema.ts';
 import { runConcurrently } from './support/concurrency.ts';
 import { createEmptyDatabase } from './support/test-database.ts';
 
-const SNAPSHOT_DIRECTORY = new URL('../migrations/meta/', import.meta.url);
+const GENERATE_ARGUMENTS = [
+  'generate',
+  '--dialect=postgresql',
+  '--casing=snake_case',
+  '--schema=src/database/schema.ts',
+];
 
-async function readLatestSnapshot() {
-  const fileNames = (await readdir(SNAPSHOT_DIRECTORY)).filter((fileName) => fileName.endsWith('_snapshot.json'));
-  return JSON.parse(await readFile(new URL(String(fileNames.sort().at(-1)), SNAPSHOT_DIRECTORY), 'utf8'));
+/** Returns a relative path, since drizzle-kit accepts no other. */
+async function copyMigrations() {
+  const directory = await mkdtemp(path.join(tmpdir(), 'kumoji-migrations-'));
+  onTestFinished(() => rm(directory, { recursive: true }));
+  await cp('migrations', directory, { recursive: true });
+  return path.relative('.', directory);
 }
 
 describe('migrations', () => {
@@ -19,14 +29,14 @@ describe('migrations', () => {
 
     await runConcurrently(4, () => migrateDatabase(database));
 
-    expect(await database.$count(schema.catalogState)).toBe(1);
+    expect(await database.$count(catalogState)).toBe(1);
   });
 
   it('match the Drizzle schema; run `npm run db:generate` if not', async () => {
-    const currentSnapshot = generateDrizzleJson(schema, undefined, undefined, 'snake_case');
+    const outputDirectory = await copyMigrations();
 
-    const missingStatements = await generateMigration(await readLatestSnapshot(), currentSnapshot);
+    const output = execFileSync('node_modules/.bin/drizzle-kit', [...GENERATE_ARGUMENTS, `--out=${outputDirectory}`]);
 
-    expect(missingStatements).toEqual([]);
+    expect(output.toString()).toContain('No schema changes');
   });
 });

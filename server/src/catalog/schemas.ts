@@ -31,7 +31,7 @@ export const closureSchema = z
   .object({ reason: z.enum(CLOSURE_REASONS), startDate: dateSchema, endDate: dateSchema.nullable() })
   .openapi('Closure');
 
-export const spotNewsSchema = z
+const spotNewsSchema = z
   .object({
     id: contentIdSchema,
     spotId: contentIdSchema,

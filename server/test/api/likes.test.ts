@@ -93,6 +93,17 @@ describe('GET /like-counts', () => {
   });
 });
 
+describe('a cached catalog page', () => {
+  it('expires and shows a new like although no content changed', async () => {
+    await insertSpot(database, { id: 'castle' });
+    await sendRequest('GET', '/spots');
+
+    await likeAsNewUser('/likes/spot/castle');
+
+    await expect.poll(() => sendRequest('GET', '/spots')).toMatchObject({ body: { items: [{ likeCount: 1 }] } });
+  });
+});
+
 describe('concurrency', () => {
   it('keeps the count equal to its rows when 20 users each send 9 overlapping toggles', async () => {
     await insertSpot(database, { id: 'castle' });

@@ -85,7 +85,7 @@ describe('a request with one malformed field', () => {
     await fc.assert(property, {
       seed: SEED,
       numRuns: fieldPaths.length * RUNS_PER_FIELD,
-      unbiased: true,
+      plugins: [fc.unbiased()],
       examples: fieldPaths.map((fieldPath): [string[], unknown] => [fieldPath, 'a\0b']),
     });
   });

@@ -1,5 +1,5 @@
 /** `body` is sent as JSON, unless it is form data or a string. */
-export type RequestOptions = { token?: string; body?: unknown; headers?: Record<string, string> };
+type RequestOptions = { token?: string; body?: unknown; headers?: Record<string, string> };
 
 /** `body` is the parsed JSON of a JSON response, and otherwise its text. */
 export type ApiResponse = { status: number; headers: Headers; body: ReturnType<typeof JSON.parse>; bytes: Buffer };
