@@ -4,8 +4,8 @@ import { join } from 'node:path';
 
 import { dependencies } from '../package.json';
 
-type Manifest = { license: string; author?: string | { name: string } };
-type LicenseNotice = { packageNames: string[]; license: string; text: string };
+type Manifest = { license?: string; author?: string | { name: string } };
+type LicenseNotice = { packageNames: string[]; license?: string; text: string };
 
 const OUTPUT_PATH = 'assets/licenses.generated.json';
 

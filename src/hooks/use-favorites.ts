@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { useDevice } from '@/device/device-context';
+import { useSaveGuard } from '@/hooks/use-save-guard';
 import { useStores } from '@/hooks/use-stores';
 import { useShowToast } from '@/hooks/use-toast';
 import type { Favorite } from '@/services/api-types';
@@ -22,19 +23,22 @@ export function useToggleFavorite(): (spotId: string) => void {
   const { userRecords } = useStores();
   const { haptics } = useDevice();
   const showToast = useShowToast();
+  const runSave = useSaveGuard();
 
   function restoreFavorite(spotId: string): void {
     const records = userRecords.getState();
-    if (!hasFavorite(records, spotId)) records.toggleFavorite(spotId);
+    if (!hasFavorite(records, spotId)) runSave(() => records.toggleFavorite(spotId));
   }
 
-  return (spotId) => {
-    haptics.playSelection();
+  function toggleFavorite(spotId: string): void {
     userRecords.getState().toggleFavorite(spotId);
+    haptics.playSelection();
     if (hasFavorite(userRecords.getState(), spotId)) return;
     showToast({
       message: t('favorite.removed'),
       action: { label: t('favorite.undo'), onPress: () => restoreFavorite(spotId) },
     });
-  };
+  }
+
+  return (spotId) => runSave(() => toggleFavorite(spotId));
 }

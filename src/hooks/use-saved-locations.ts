@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { useDevice } from '@/device/device-context';
+import { useSaveGuard } from '@/hooks/use-save-guard';
 import { useStores } from '@/hooks/use-stores';
 import { useShowToast } from '@/hooks/use-toast';
 import type { Coordinates } from '@/lib/geo';
@@ -35,6 +36,15 @@ export function useSavedLocationActions(): SavedLocationActions {
   const { haptics } = useDevice();
   const { putSavedLocation, deleteSavedLocation } = useStores().userRecords.getState();
   const showToast = useShowToast();
+  const runSave = useSaveGuard();
+
+  function deleteLocation(location: SavedLocation): void {
+    deleteSavedLocation(location.id);
+    showToast({
+      message: t('favorite.location.deleted', { label: location.label }),
+      action: { label: t('favorite.undo'), onPress: () => runSave(() => putSavedLocation(location)) },
+    });
+  }
 
   return {
     addLocation: (label, { lat, lng }) => {
@@ -43,12 +53,6 @@ export function useSavedLocationActions(): SavedLocationActions {
       showToast({ message: t('favorite.location.saved') });
     },
     renameLocation: (location, label) => putSavedLocation({ ...location, label }),
-    deleteLocation: (location) => {
-      deleteSavedLocation(location.id);
-      showToast({
-        message: t('favorite.location.deleted', { label: location.label }),
-        action: { label: t('favorite.undo'), onPress: () => putSavedLocation(location) },
-      });
-    },
+    deleteLocation: (location) => runSave(() => deleteLocation(location)),
   };
 }

@@ -86,7 +86,10 @@ export function createDataStores(dependencies: DataStoreDependencies): DataStore
     if (session.getState().session) void sync.getState().syncAll();
   }
   session.subscribe((state, previousState) => {
-    if (getToken(state) !== getToken(previousState)) syncIfSignedIn();
+    if (getToken(state) === getToken(previousState)) return;
+    // A visible Undo would restore the previous owner's record for the next one.
+    toast.getState().dismissToast();
+    syncIfSignedIn();
   });
   preferences.subscribe((state, previousState) => {
     if (state.language !== previousState.language) syncIfSignedIn();

@@ -78,6 +78,22 @@ describe('a 401 response', () => {
     expect(stores.toast.getState().toast?.message).toBe('You were signed out. Please sign in again.');
   });
 
+  it('is ignored when it rejects the token of an earlier session', async () => {
+    const { api, stores } = await launchSignedIn();
+    api.revokeTokens(EMAIL);
+    const releaseResponses = api.deferResponses();
+    const sync = syncStores(stores);
+    await flushPromises();
+    const releaseSignInResponses = api.deferResponses();
+    releaseSignInResponses();
+    await signIn(stores, api, OTHER_EMAIL);
+
+    releaseResponses();
+    await sync;
+
+    expect(stores.session.getState().session?.user.email).toBe(OTHER_EMAIL);
+  });
+
   it('is ignored when it comes from a captive portal', async () => {
     const { api, stores } = await launchSignedIn();
     api.setNetworkBehavior({ status: 401, body: '<h1>Log in to the Wi-Fi</h1>' });
@@ -107,6 +123,15 @@ describe('signOut', () => {
     await flushPromises();
 
     expect(stores.device.secureStorage.items.size).toBe(0);
+  });
+
+  it("withdraws the offer to undo one of the user's changes", async () => {
+    const { stores } = await launchSignedIn();
+    stores.toast.getState().showToast({ message: 'Deleted', action: { label: 'Undo', onPress: jest.fn() } });
+
+    stores.session.getState().signOut();
+
+    expect(stores.toast.getState().toast).toBeNull();
   });
 
   it('is not undone by a late profile response', async () => {

@@ -1,9 +1,12 @@
+import { View } from '@tamagui/core';
 import { router, useNavigation } from 'expo-router';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SignInLayout } from '@/components/account/sign-in-layout';
 import { Button, TextButton } from '@/components/ui/button';
+import { Notice } from '@/components/ui/notice';
 import { TextField } from '@/components/ui/text-field';
 import { useIsOffline } from '@/hooks/use-connection';
 import { useOpenPrivacyNotice } from '@/hooks/use-open-privacy-notice';
@@ -55,7 +58,7 @@ export function EmailScreen({ likeTarget }: { likeTarget: LikeTarget | null }): 
       <TextField
         label={t('account.email.label')}
         value={input}
-        errorMessage={isOffline ? t('offline.needsConnection') : errorMessage}
+        errorMessage={errorMessage}
         placeholder="name@example.com"
         autoFocus
         autoCapitalize="none"
@@ -67,6 +70,11 @@ export function EmailScreen({ likeTarget }: { likeTarget: LikeTarget | null }): 
         onChangeText={changeInput}
         onSubmitEditing={requestCode}
       />
+      {isOffline && (
+        <View marginTop="$cardGap">
+          <Notice icon={CloudOff} message={t('offline.needsConnection')} />
+        </View>
+      )}
       <TextButton
         role="link"
         alignSelf="flex-start"

@@ -1,7 +1,7 @@
 import { YStack } from '@tamagui/stacks';
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, useWindowDimensions } from 'react-native';
+import { KeyboardAvoidingView, ScrollView } from 'react-native';
 
 import { Mascot } from '@/components/ui/mascot';
 import { Screen, ScreenHeader } from '@/components/ui/screen';
@@ -9,8 +9,8 @@ import { Text } from '@/components/ui/text';
 import { useBottomInset } from '@/hooks/use-tab-bar-inset';
 import { CARD_GAP } from '@/lib/theme';
 
-/** In a shorter window the form needs all the space above the keyboard. */
-const MIN_MASCOT_WINDOW_HEIGHT = 800;
+/** With less space than this, as above a small phone's keyboard, the mascot would push the input out of view. */
+const MIN_HEIGHT_WITH_MASCOT = 320;
 
 type SignInLayoutProps = PropsWithChildren<{ title: string; message: ReactNode; submitButton: ReactNode }>;
 
@@ -18,14 +18,17 @@ type SignInLayoutProps = PropsWithChildren<{ title: string; message: ReactNode; 
 export function SignInLayout({ title, message, submitButton, children }: SignInLayoutProps): ReactElement {
   const { t } = useTranslation();
   const bottomInset = useBottomInset();
-  const hasMascot = useWindowDimensions().height >= MIN_MASCOT_WINDOW_HEIGHT;
+  const [hasMascot, setHasMascot] = useState(true);
 
   return (
     <Screen>
       <ScreenHeader title={t('account.signIn')} />
       {/* Android needs the padding too: an edge-to-edge window is not resized for the keyboard. */}
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={CARD_GAP - bottomInset} style={{ flex: 1 }}>
-        <ScrollView keyboardShouldPersistTaps="handled">
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          onLayout={({ nativeEvent }) => setHasMascot(nativeEvent.layout.height >= MIN_HEIGHT_WITH_MASCOT)}
+        >
           <YStack paddingHorizontal={16}>
             <YStack alignItems="center" gap={4} paddingBottom={12}>
               {hasMascot && <Mascot pose="waving" size={112} />}

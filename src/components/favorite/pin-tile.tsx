@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { LocationPin } from '@/components/favorite/location-pin';
+import { LocationPin } from '@/components/map/location-pin';
 import { useColors } from '@/hooks/use-colors';
 
 const TILE_SIZE = 80;
@@ -31,7 +31,7 @@ export function PinTile(): ReactElement {
         <Path d={STREETS_PATH} stroke={colors.cardBackground} strokeOpacity={0.8} strokeWidth={4} />
       </Svg>
       <View>
-        <LocationPin width={24} height={32} />
+        <LocationPin />
       </View>
     </View>
   );

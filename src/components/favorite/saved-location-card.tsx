@@ -8,25 +8,19 @@ import { useTranslation } from 'react-i18next';
 import { RenameLocationSheet } from '@/components/favorite/rename-location-sheet';
 import { SavedLocationSummary } from '@/components/favorite/saved-location-summary';
 import { ActionButton } from '@/components/ui/action-button';
-import { navigateBack } from '@/components/ui/back-button';
 import { useCompassHeading } from '@/hooks/use-compass-heading';
 import { useOpenInMaps } from '@/hooks/use-open-url';
-import { useSavedLocationActions } from '@/hooks/use-saved-locations';
 import { SHADOWS } from '@/lib/theme';
 import type { SavedLocation } from '@/services/api-types';
 
+type SavedLocationCardProps = { location: SavedLocation; onDelete: () => void };
+
 /** The card over a saved location's map. */
-export function SavedLocationCard({ location }: { location: SavedLocation }): ReactElement {
+export function SavedLocationCard({ location, onDelete }: SavedLocationCardProps): ReactElement {
   const { t } = useTranslation();
   const headingDegrees = useCompassHeading();
   const openInMaps = useOpenInMaps();
-  const { deleteLocation } = useSavedLocationActions();
   const [isRenaming, setIsRenaming] = useState(false);
-
-  function deleteAndGoBack(): void {
-    deleteLocation(location);
-    navigateBack();
-  }
 
   return (
     <YStack
@@ -44,7 +38,7 @@ export function SavedLocationCard({ location }: { location: SavedLocation }): Re
           onPress={() => openInMaps(location, location.label)}
         />
         <ActionButton icon={Pencil} label={t('favorite.location.rename')} onPress={() => setIsRenaming(true)} />
-        <ActionButton icon={Trash} label={t('favorite.location.delete')} onPress={deleteAndGoBack} />
+        <ActionButton icon={Trash} label={t('favorite.location.delete')} onPress={onDelete} />
       </XStack>
       <RenameLocationSheet location={location} isOpen={isRenaming} onClose={() => setIsRenaming(false)} />
     </YStack>

@@ -7,19 +7,15 @@ import { useTranslation } from 'react-i18next';
 import { SavePositionSheet } from '@/components/favorite/save-position-sheet';
 import { SavedLocationRow } from '@/components/favorite/saved-location-row';
 import { LocationNotice } from '@/components/spot/location-notice';
-import { Button } from '@/components/ui/button';
 import { CardList } from '@/components/ui/card-list';
 import { EmptyState } from '@/components/ui/empty-state';
+import { FLOATING_BUTTON_INSET, FloatingButton } from '@/components/ui/floating-button';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { useCompassHeading } from '@/hooks/use-compass-heading';
 import { usePositionTracking } from '@/hooks/use-position';
 import { useRejectedLocationIds, useSavedLocations } from '@/hooks/use-saved-locations';
-import { useTabBarInset } from '@/hooks/use-tab-bar-inset';
-import { SHADOWS } from '@/lib/theme';
 import { MAX_SAVED_LOCATION_COUNT } from '@/lib/user-records';
-
-const FLOATING_BUTTON_INSET = 68;
 
 function ListNotices(): ReactElement {
   const { t } = useTranslation();
@@ -44,7 +40,6 @@ export function SavedLocationList(): ReactElement {
   const { t } = useTranslation();
   const locations = useSavedLocations();
   const headingDegrees = useCompassHeading();
-  const tabBarInset = useTabBarInset();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const saveAction = { label: t('favorite.location.savePosition'), onPress: () => setIsSheetOpen(true) };
 
@@ -79,15 +74,7 @@ export function SavedLocationList(): ReactElement {
               </Text>
             }
           />
-          <Button
-            {...saveAction}
-            icon={MapPinPlus}
-            position="absolute"
-            bottom={tabBarInset + 4}
-            alignSelf="center"
-            paddingHorizontal={26}
-            boxShadow={SHADOWS.button}
-          />
+          <FloatingButton {...saveAction} icon={MapPinPlus} />
         </>
       )}
       <SavePositionSheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />

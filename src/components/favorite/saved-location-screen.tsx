@@ -2,28 +2,30 @@ import { View } from '@tamagui/core';
 import { useState, type ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { LocationPin } from '@/components/favorite/location-pin';
 import { SavedLocationCard } from '@/components/favorite/saved-location-card';
 import { GuideMap } from '@/components/map/guide-map';
-import { BackButton } from '@/components/ui/back-button';
+import { LOCATION_PIN_SIZE, LocationPin } from '@/components/map/location-pin';
+import { BackButton, navigateBack } from '@/components/ui/back-button';
 import { NotFoundScreen } from '@/components/ui/not-found-screen';
 import type { CameraTarget, MapInsets } from '@/device/maps';
+import { useSpots } from '@/hooks/use-catalog';
 import { usePosition, usePositionTracking } from '@/hooks/use-position';
-import { useSavedLocations } from '@/hooks/use-saved-locations';
+import { useSavedLocationActions, useSavedLocations } from '@/hooks/use-saved-locations';
 import { useBottomInset } from '@/hooks/use-tab-bar-inset';
 import { getDistanceMeters, type Coordinates } from '@/lib/geo';
+import { getLocationZoom } from '@/lib/map-camera';
 import { CARD_GAP, MIN_TOUCH_SIZE } from '@/lib/theme';
+import type { SavedLocation } from '@/services/api-types';
 
-const PIN_SIZE = { width: 33, height: 44 };
-const STREET_ZOOM = 16;
 /** The camera includes the user only within this distance, so that the saved location's streets stay readable. */
 const MAX_FRAMED_DISTANCE_METERS = 5000;
 
 function SavedLocationMap({ location, insets }: { location: Coordinates; insets: MapInsets }): ReactElement {
   const position = usePosition();
+  const spots = useSpots();
   const [cameraTarget] = useState<CameraTarget>(() => {
     const isUserNear = position !== null && getDistanceMeters(position, location) <= MAX_FRAMED_DISTANCE_METERS;
-    return { coordinates: isUserNear ? [location, position] : [location], maxZoom: STREET_ZOOM };
+    return { coordinates: isUserNear ? [location, position] : [location], maxZoom: getLocationZoom(location, spots) };
   });
 
   return (
@@ -31,7 +33,7 @@ function SavedLocationMap({ location, insets }: { location: Coordinates; insets:
       isInteractive
       cameraTarget={cameraTarget}
       insets={insets}
-      marker={{ coordinates: location, size: PIN_SIZE, element: <LocationPin {...PIN_SIZE} /> }}
+      marker={{ coordinates: location, size: LOCATION_PIN_SIZE, element: <LocationPin /> }}
       userPosition={position}
     />
   );
@@ -43,10 +45,17 @@ export function SavedLocationScreen({ savedLocationId }: { savedLocationId: stri
   const [cardHeight, setCardHeight] = useState<number | null>(null);
   usePositionTracking();
 
-  // After a deletion the screen keeps its last content while it slides away.
-  const storedLocation = useSavedLocations().find(({ id }) => id === savedLocationId);
-  const [location, setLocation] = useState(storedLocation);
-  if (storedLocation && storedLocation !== location) setLocation(storedLocation);
+  const { deleteLocation } = useSavedLocationActions();
+  // Keeps the content on screen while the screen slides away.
+  const [deletedLocation, setDeletedLocation] = useState<SavedLocation>();
+  const location = useSavedLocations().find(({ id }) => id === savedLocationId) ?? deletedLocation;
+
+  function deleteAndGoBack(savedLocation: SavedLocation): void {
+    setDeletedLocation(savedLocation);
+    deleteLocation(savedLocation);
+    navigateBack();
+  }
+
   if (!location) return <NotFoundScreen />;
 
   return (
@@ -61,14 +70,13 @@ export function SavedLocationScreen({ savedLocationId }: { savedLocationId: stri
         <BackButton variant="floating" />
       </View>
       <View
-        testID="saved-location-card"
         position="absolute"
         left="$pageInset"
         right="$pageInset"
         bottom={bottomInset}
         onLayout={({ nativeEvent }) => setCardHeight(nativeEvent.layout.height)}
       >
-        <SavedLocationCard location={location} />
+        <SavedLocationCard location={location} onDelete={() => deleteAndGoBack(location)} />
       </View>
     </View>
   );

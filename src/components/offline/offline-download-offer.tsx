@@ -1,4 +1,4 @@
-import { XStack, YStack, type YStackProps } from '@tamagui/stacks';
+import { XStack, YStack } from '@tamagui/stacks';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +13,7 @@ import { useOfflineDownloadStatus } from '@/hooks/use-offline-download';
 import { useStores } from '@/hooks/use-stores';
 
 /** Home's card for the offline download. It stays until the user closes it, or until the launch after completion. */
-export function OfflineDownloadOffer(layoutProps: YStackProps): ReactElement | null {
+export function OfflineDownloadOffer(): ReactElement | null {
   const { t } = useTranslation();
   const { offlineDownload } = useStores();
   const isDismissed = useStore(offlineDownload, (state) => state.isOfferDismissed);
@@ -22,9 +22,9 @@ export function OfflineDownloadOffer(layoutProps: YStackProps): ReactElement | n
   if (isDismissed || !hasPhotos || initialStatus === 'complete') return null;
 
   return (
-    <YStack gap={10} padding={12} borderRadius="$card" backgroundColor="$cardBackground" {...layoutProps}>
+    <YStack gap={10} padding={12} borderRadius="$card" backgroundColor="$cardBackground">
       <XStack alignItems="center" gap={10} paddingRight={28}>
-        <Mascot pose="offline" size={60} />
+        <Mascot pose="waving" size={60} />
         <YStack flex={1} gap={2}>
           <Text role="heading" variant="subtitle">
             {t('offline.title')}

@@ -22,7 +22,7 @@ export function OfflineDownloadScreen(): ReactElement {
   return (
     <SettingsLayout title={t('offline.title')}>
       <YStack alignItems="center" gap={6} paddingHorizontal={16}>
-        <Mascot pose={isComplete ? 'celebrating' : 'offline'} size={132} />
+        <Mascot pose={isComplete ? 'celebrating' : 'waving'} size={132} />
         <Text role="heading" variant="heading" textAlign="center">
           {t('offline.heading')}
         </Text>

@@ -16,7 +16,7 @@ function PackageCell({ name, license, text }: (typeof PACKAGES)[number]): ReactE
 
   return (
     <>
-      <Cell title={name} value={license} onPress={() => setIsSheetOpen(true)} />
+      <Cell title={name} description={license} onPress={() => setIsSheetOpen(true)} />
       <Sheet isOpen={isSheetOpen} title={name} isScrollable onClose={() => setIsSheetOpen(false)}>
         <Text language="en" color="$textSecondary" paddingHorizontal={4}>
           {text}

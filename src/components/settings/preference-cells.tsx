@@ -30,11 +30,11 @@ export function LanguageCell(): ReactElement {
     <>
       <Cell
         icon={Languages}
-        title={t('settings.language')}
+        title={t('settings.language.title')}
         value={LANGUAGE_NAMES[language]}
         onPress={() => setIsSheetOpen(true)}
       />
-      <Sheet isOpen={isSheetOpen} title={t('settings.language')} onClose={() => setIsSheetOpen(false)}>
+      <Sheet isOpen={isSheetOpen} title={t('settings.language.title')} onClose={() => setIsSheetOpen(false)}>
         <LanguageList value={language} onChange={selectLanguage} />
       </Sheet>
     </>

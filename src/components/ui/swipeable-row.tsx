@@ -1,5 +1,5 @@
 import { XStack } from '@tamagui/stacks';
-import type { PropsWithChildren, ReactElement } from 'react';
+import { useRef, type PropsWithChildren, type ReactElement } from 'react';
 import type { AccessibilityActionEvent } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -19,7 +19,8 @@ export type RowAction = {
 
 function RowActionButtons({ actions, swipeable }: { actions: RowAction[]; swipeable: SwipeableMethods }): ReactElement {
   function runAction(action: RowAction): void {
-    swipeable.close();
+    // A destructive action removes the row, and closing it would then update a gesture handler that no longer exists.
+    if (!action.isDestructive) swipeable.close();
     action.onPress();
   }
 
@@ -58,6 +59,12 @@ type SwipeableRowProps = PropsWithChildren<{ actions: RowAction[]; onPress: () =
 /** A card that reveals `actions` on a left swipe. Screen readers offer them as the card's accessibility actions. */
 export function SwipeableRow({ actions, onPress, children }: SwipeableRowProps): ReactElement {
   const { cardBackground } = useColors();
+  // The card moves with the pointer, so the release that ends a swipe can also count as a press.
+  const isSwipedRef = useRef(false);
+
+  function handlePress(): void {
+    if (!isSwipedRef.current) onPress();
+  }
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
     actions.find(({ name }) => name === nativeEvent.actionName)?.onPress();
@@ -66,6 +73,8 @@ export function SwipeableRow({ actions, onPress, children }: SwipeableRowProps):
   return (
     <Swipeable
       overshootRight={false}
+      onSwipeableOpenStartDrag={() => (isSwipedRef.current = true)}
+      onSwipeableClose={() => (isSwipedRef.current = false)}
       containerStyle={{ borderRadius: RADII.card }}
       childrenContainerStyle={{ backgroundColor: cardBackground }}
       renderRightActions={(_progress, _translation, swipeable) => (
@@ -75,7 +84,7 @@ export function SwipeableRow({ actions, onPress, children }: SwipeableRowProps):
       <Pressable
         accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
         onAccessibilityAction={handleAccessibilityAction}
-        onPress={onPress}
+        onPress={handlePress}
       >
         {children}
       </Pressable>

@@ -1,13 +1,15 @@
-import { XStack } from '@tamagui/stacks';
+import { View } from '@tamagui/core';
 import { useRef, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';
+import { HorizontalScroll } from '@/components/ui/horizontal-scroll';
 import { Sheet } from '@/components/ui/sheet';
 import { TextField, type TextInputHandle } from '@/components/ui/text-field';
 import { useRequest } from '@/hooks/use-request';
 import { countCharacters } from '@/lib/text-input';
+import { PAGE_INSET } from '@/lib/theme';
 import { getErrorMessage } from '@/services/error-message';
 
 type TextInputSheetProps = PropsWithChildren<{
@@ -73,16 +75,19 @@ export function TextInputSheet(props: TextInputSheetProps): ReactElement {
         onSubmitEditing={saveValue}
       />
       {suggestions && (
-        <XStack role="radiogroup" flexWrap="wrap" columnGap="$cardGap">
-          {suggestions.map((suggestion) => (
-            <Chip
-              key={suggestion}
-              label={suggestion}
-              isSelected={suggestion === value}
-              onPress={() => changeValue(suggestion)}
-            />
-          ))}
-        </XStack>
+        <View marginHorizontal={-PAGE_INSET}>
+          <HorizontalScroll role="radiogroup" gap="$cardGap">
+            {suggestions.map((suggestion) => (
+              <Chip
+                key={suggestion}
+                role="radio"
+                label={suggestion}
+                isSelected={suggestion === value}
+                onPress={() => changeValue(suggestion)}
+              />
+            ))}
+          </HorizontalScroll>
+        </View>
       )}
       <Button label={t('common.save')} marginTop={4} disabled={!onSave} isLoading={isPending} onPress={saveValue} />
     </Sheet>

@@ -10,7 +10,7 @@ export const account = {
   email: {
     title: 'Keep your trip in sync',
     likeTitle: 'Sign in to like',
-    message: 'We’ll email you a 6-digit code. No password needed.',
+    message: 'We’ll email you a 6-digit code.\nNo password needed.',
     label: 'Email address',
     invalid: 'Enter an address like name@example.com.',
     submit: 'Send code',

@@ -1,5 +1,6 @@
 export const favorite = {
   removed: 'Removed from favorites',
+  saveFailed: 'Couldn’t save. Check your phone’s free space.',
   undo: 'Undo',
   empty: {
     title: 'No favorites yet',
@@ -9,7 +10,7 @@ export const favorite = {
   unavailable: {
     badge: 'Unavailable',
     unknownName: 'A spot you saved',
-    message: 'It will return here if it’s listed again.',
+    message: 'Returns if it’s listed again.',
   },
   location: {
     title: 'Saved locations',

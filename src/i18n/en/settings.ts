@@ -6,7 +6,9 @@ export const settings = {
     label: 'Name',
     title: 'Display name',
   },
-  language: 'Language',
+  language: {
+    title: 'Language',
+  },
   appearance: {
     title: 'Appearance',
     system: 'System',

@@ -12,7 +12,7 @@ export const account: Catalog['account'] = {
   email: {
     title: '旅の記録をどの端末でも',
     likeTitle: 'ログインして「いいね」',
-    message: '6桁のコードをメールでお送りします。パスワードは不要です。',
+    message: '6桁のコードをメールでお送りします。\nパスワードは不要です。',
     label: 'メールアドレス',
     invalid: 'name@example.com の形式で入力してください。',
     submit: 'コードを送信',

@@ -2,6 +2,7 @@ import type { Catalog } from '@/i18n/en';
 
 export const favorite: Catalog['favorite'] = {
   removed: 'お気に入りから削除しました',
+  saveFailed: '保存できませんでした。端末の空き容量をご確認ください。',
   undo: '元に戻す',
   empty: {
     title: 'お気に入りはまだありません',

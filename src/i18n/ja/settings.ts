@@ -8,7 +8,9 @@ export const settings: Catalog['settings'] = {
     label: '名前',
     title: '表示名',
   },
-  language: '言語',
+  language: {
+    title: '言語',
+  },
   appearance: {
     title: '外観',
     system: '端末に合わせる',

@@ -12,7 +12,7 @@ export const account: Catalog['account'] = {
   email: {
     title: '어느 기기에서나 내 여행 그대로',
     likeTitle: '로그인하고 좋아요 남기기',
-    message: '이메일로 6자리 코드를 보내 드려요. 비밀번호는 필요 없어요.',
+    message: '이메일로 6자리 코드를 보내 드려요.\n비밀번호는 필요 없어요.',
     label: '이메일 주소',
     invalid: 'name@example.com 형식으로 입력해 주세요.',
     submit: '코드 보내기',

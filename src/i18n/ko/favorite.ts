@@ -2,6 +2,7 @@ import type { Catalog } from '@/i18n/en';
 
 export const favorite: Catalog['favorite'] = {
   removed: '즐겨찾기에서 삭제했어요',
+  saveFailed: '저장하지 못했어요. 휴대폰의 여유 공간을 확인해 주세요.',
   undo: '실행 취소',
   empty: {
     title: '아직 즐겨찾기가 없어요',

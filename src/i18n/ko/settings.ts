@@ -8,7 +8,9 @@ export const settings: Catalog['settings'] = {
     label: '이름',
     title: '표시 이름',
   },
-  language: '언어',
+  language: {
+    title: '언어',
+  },
   appearance: {
     title: '화면 모드',
     system: '시스템 설정',

@@ -2,6 +2,7 @@ import type { Catalog } from '@/i18n/en';
 
 export const favorite: Catalog['favorite'] = {
   removed: '已取消收藏',
+  saveFailed: '保存失败，请检查手机的可用空间。',
   undo: '撤销',
   empty: {
     title: '还没有收藏',

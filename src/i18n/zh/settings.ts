@@ -8,7 +8,9 @@ export const settings: Catalog['settings'] = {
     label: '名称',
     title: '昵称',
   },
-  language: '语言',
+  language: {
+    title: '语言',
+  },
   appearance: {
     title: '外观',
     system: '跟随系统',
