@@ -1,0 +1,17 @@
+import type { Locator } from '@playwright/test';
+
+const SWIPE_DISTANCE = 170;
+
+/** Drags from the center of `target` to the left. */
+export async function swipeLeft(target: Locator) {
+  await target.hover();
+  const { x, y } = await target.evaluate((element) => {
+    const bounds = element.getBoundingClientRect();
+    return { x: bounds.x + bounds.width / 2, y: bounds.y + bounds.height / 2 };
+  });
+
+  const { mouse } = target.page();
+  await mouse.down();
+  await mouse.move(x - SWIPE_DISTANCE, y, { steps: 12 });
+  await mouse.up();
+}
