@@ -29,7 +29,10 @@ export function FileDropzone({
   const message = rejection ? t(`imports.file.${rejection}`, { maxMegabytes: MAX_IMPORT_MEGABYTES }) : errorMessage;
 
   async function selectFile(file: File): Promise<void> {
-    if (file.size > MAX_IMPORT_BYTES) return setRejection('tooLarge');
+    if (file.size > MAX_IMPORT_BYTES) {
+      setRejection('tooLarge');
+      return;
+    }
     try {
       // A copy, so that what was previewed can be applied even if the file is saved again in between.
       onSelect(new File([await file.arrayBuffer()], file.name));

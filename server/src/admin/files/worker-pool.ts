@@ -1,4 +1,5 @@
 import { extname } from 'node:path';
+import { Mutex } from 'es-toolkit';
 import { Tinypool } from 'tinypool';
 import { ApiError } from '../../http/api-error.ts';
 import { createContentTooLargeError } from './errors.ts';
@@ -28,6 +29,9 @@ const pool = new Tinypool({
   idleTimeout: IDLE_TIMEOUT_MS,
 });
 
+/** Tasks wait here, because the pool does not resume its own queue after its only worker has exited. */
+const poolMutex = new Mutex();
+
 /** An error thrown in the worker arrives as a plain object with the same properties. */
 function isSerializedApiError(error: unknown): error is ApiError {
   return typeof error === 'object' && error !== null && 'name' in error && error.name === 'ApiError';
@@ -42,11 +46,14 @@ export async function runFileTask<Name extends keyof WorkerTasks>(
   name: Name,
   input: Parameters<WorkerTasks[Name]>[0],
 ): Promise<Awaited<ReturnType<WorkerTasks[Name]>>> {
+  await poolMutex.acquire();
   try {
     const result: unknown = await pool.run(input, { name, signal: AbortSignal.timeout(TASK_TIMEOUT_MS) });
     return result as Awaited<ReturnType<WorkerTasks[Name]>>;
   } catch (error) {
     if (isSerializedApiError(error)) throw new ApiError(error.status, error.code, error.responseMessage);
     throw isResourceLimitError(error) ? createContentTooLargeError(error) : error;
+  } finally {
+    poolMutex.release();
   }
 }
