@@ -1,8 +1,6 @@
-import { DESKTOP_VIEWPORT, test } from '../support/editor';
+import { DESKTOP_VIEWPORT, TABLET_VIEWPORT, test } from '../support/editor';
 import { EDITOR_SCENES } from '../support/editor-scenes';
 import { saveScreenshot } from './define-scene';
-
-const TABLET_VIEWPORT = { width: 820, height: 1180 };
 
 test.use({ deviceScaleFactor: 1 });
 test.skip(({ language }) => language === 'zh' || language === 'ko', 'The editor is in Japanese and English.');

@@ -1,9 +1,11 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 import { en } from '../../server/editor/src/i18n/en';
 import { ja } from '../../server/editor/src/i18n/ja';
 import { fetchSignInCode } from './accounts';
 import { API_URL } from './environment';
+
+const CLICK_SUPPRESSION_MS = 50;
 
 type UploadFiles = Parameters<Page['setInputFiles']>[1];
 
@@ -62,6 +64,16 @@ export function createEditorPage(page: Page, language = 'en') {
     async selectSpot(name: string, spotName: string) {
       await page.getByRole('combobox', { name }).fill(spotName);
       await page.getByRole('option', { name: spotName }).first().click();
+    },
+
+    async dragElement(element: Locator, offset: { x: number; y: number }) {
+      await element.hover();
+      const { x, y, width, height } = await element.evaluate((node) => node.getBoundingClientRect());
+      await page.mouse.down();
+      await page.mouse.move(x + width / 2 + offset.x, y + height / 2 + offset.y, { steps: 10 });
+      await page.mouse.up();
+      // dnd-kit suppresses clicks for a moment after a drop. A timer in the page fires after its timer.
+      await page.evaluate((delay) => new Promise((resolve) => setTimeout(resolve, delay)), CLICK_SUPPRESSION_MS);
     },
 
     uploadFiles: (files: UploadFiles) => page.locator('input[type=file]').setInputFiles(files),

@@ -7,6 +7,7 @@ import { createPreviewApp, type PreviewApp } from './preview-app';
 import type { Page } from '@playwright/test';
 
 export const DESKTOP_VIEWPORT = { width: 1440, height: 900 };
+export const TABLET_VIEWPORT = { width: 820, height: 1180 };
 const PHONE_VIEWPORT = { width: 390, height: 844 };
 
 export type EditorFixtures = {
@@ -20,12 +21,14 @@ export type EditorFixtures = {
   api: EditorApi;
 };
 
-type VisitorFixtures = {
+type SecondPageFixtures = {
+  /** The editor in a browser with its own cookies, signed out. */
+  colleague: EditorPage;
   /** The app, in a second page at phone size. */
   visitor: PreviewApp & { page: Page };
 };
 
-export const test = appTest.extend<EditorFixtures & VisitorFixtures, { administratorToken: string }>({
+export const test = appTest.extend<EditorFixtures & SecondPageFixtures, { administratorToken: string }>({
   viewport: DESKTOP_VIEWPORT,
 
   administratorToken: [async ({}, provide) => provide(await createToken('admin@example.test')), { scope: 'worker' }],
@@ -49,6 +52,12 @@ export const test = appTest.extend<EditorFixtures & VisitorFixtures, { administr
     const editor = createEditorPage(page, language);
     await editor.createSession(await createToken(staffMember.email));
     await provide(editor);
+  },
+
+  colleague: async ({ browser }, provide) => {
+    const page = await browser.newPage();
+    await provide(createEditorPage(page));
+    await page.close();
   },
 
   visitor: async ({ context }, provide) => {

@@ -19,7 +19,7 @@ export function EditorRoot(): ReactNode {
     <MantineProvider theme={createEditorTheme(t)} cssVariablesResolver={resolveCssVariables} defaultColorScheme="auto">
       <DatesProvider settings={{ locale: i18n.language, firstDayOfWeek: 0, weekendDays: [] }}>
         <QueryClientProvider client={queryClient}>
-          <Notifications position="bottom-left" containerWidth={360} limit={3} />
+          <Notifications position="bottom-right" containerWidth={360} limit={3} />
           <RouterProvider router={router} />
         </QueryClientProvider>
       </DatesProvider>

@@ -67,7 +67,7 @@ function Sign({ name, url }: { name: LocalizedText; url: string }): ReactNode {
             ))}
           </div>
         </div>
-        <QRCode role="img" aria-label={url} value={url} size="56cqw" errorCorrectionLevel="Q" />
+        <QRCode aria-label={url} value={url} size="56cqw" errorCorrectionLevel="Q" />
         <div>
           {LANGUAGES.map((language) => (
             <div key={language} lang={language}>

@@ -16,6 +16,7 @@ export function DateField(props: DateInputProps): ReactNode {
       placeholder={t('calendar.placeholder')}
       monthLabelFormat={t('calendar.monthFormat')}
       maxLevel="month"
+      hideOutsideDates
       ariaLabels={{ previousMonth: t('calendar.previousMonth'), nextMonth: t('calendar.nextMonth') }}
       clearButtonProps={{ 'aria-label': t('common.clear') }}
       leftSection={<CalendarDays size={16} />}

@@ -50,7 +50,7 @@ export function ContentForm<Values extends ContentValues>(props: ContentFormProp
       <Switch
         size="md"
         label={t('form.publish')}
-        disabled={isRetired}
+        disabled={isRetired && !form.values.published}
         {...form.getInputProps('published', { type: 'checkbox' })}
       />
       <Divider orientation="vertical" my={4} mx={4} />
