@@ -48,7 +48,7 @@ export function ArViewer({ onSensorsUnavailable }: { onSensorsUnavailable: () =>
   return (
     <View flex={1} paddingTop={insets.top} paddingBottom={tabBarInset}>
       {cameraStatus.isMounted && <camera.CameraPreview facing="back" onError={cameraStatus.reportError} />}
-      <GradientScrim edge="top" height={insets.top + 130} opacity={0.7} />
+      <GradientScrim edge="top" height={areaTop} opacity={0.7} />
 
       <CompassStrip headingDegrees={pose.headingDegrees} viewport={viewport} />
       <GenreFilter
@@ -57,7 +57,7 @@ export function ArViewer({ onSensorsUnavailable }: { onSensorsUnavailable: () =>
 
       <NativeView
         testID="ar-area"
-        style={{ flex: 1, marginVertical: LABEL_AREA_MARGIN }}
+        style={{ flex: 1, marginVertical: LABEL_AREA_MARGIN, overflow: 'hidden' }}
         onLayout={(event) => setLabelArea(event.nativeEvent.layout)}
       >
         {view && (

@@ -6,15 +6,17 @@ import { Icon, type IconComponent } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 
-type NoticeProps = {
+export type NoticeProps = {
   icon: IconComponent;
   message: string;
   tone?: Tone;
   action?: { label: string; onPress: () => void };
+  /** Limits system font scaling, for a notice that cannot scroll. */
+  maxFontScale?: number;
 };
 
 /** An inline banner that explains a condition, with an optional action that resolves it. */
-export function Notice({ icon, message, tone = 'warning', action }: NoticeProps): ReactElement {
+export function Notice({ icon, message, tone = 'warning', action, maxFontScale }: NoticeProps): ReactElement {
   return (
     <XStack
       aria-live="polite"
@@ -26,12 +28,18 @@ export function Notice({ icon, message, tone = 'warning', action }: NoticeProps)
       backgroundColor={`$${tone}Background`}
     >
       <Icon icon={icon} size={18} color={tone} />
-      <Text color={`$${tone}`} flex={1} paddingVertical={10}>
+      <Text maxFontSizeMultiplier={maxFontScale} color={`$${tone}`} flex={1} paddingVertical={10}>
         {message}
       </Text>
       {action && (
         <Pressable minHeight="$touch" minWidth="$touch" maxWidth="40%" justifyContent="center" onPress={action.onPress}>
-          <Text weight="bold" color={`$${tone}`} textAlign="center" textDecorationLine="underline">
+          <Text
+            maxFontSizeMultiplier={maxFontScale}
+            weight="bold"
+            color={`$${tone}`}
+            textAlign="center"
+            textDecorationLine="underline"
+          >
             {action.label}
           </Text>
         </Pressable>
