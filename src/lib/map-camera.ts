@@ -32,7 +32,7 @@ const MAX_SCALE_BAR_WIDTH = 80;
 
 /** A location map zooms out until this many landmarks are within this radius, in points. */
 const LOCATION_LANDMARK_COUNT = 5;
-const LOCATION_LANDMARK_RADIUS = 90;
+const LOCATION_LANDMARK_RADIUS = 70;
 const LOCATION_ZOOM_RANGE = { min: 9, max: 14 };
 
 /** The part of the map plane that the schematic covers in detail. Gestures keep the camera inside it. */

@@ -35,7 +35,7 @@ type MapSymbolOptions = {
   pinIndex: PinIndex;
   stops: readonly MapStop[];
   routeVertices: readonly Coordinates[];
-  /** Spots that are named at street zoom for orientation only. */
+  /** Spots that are named for orientation only. */
   landmarks: readonly MapPin[];
   /** Screen areas that labels and landmarks keep clear of. */
   obstacles: readonly Bounds[];
@@ -45,8 +45,7 @@ const SCHEMATIC_SYMBOL_RADII: Record<SchematicSymbolKind, number> = { city: 0, w
 /** In points; less than the height of a label. */
 const ROUTE_SAMPLE_SPACING = 8;
 const MAX_CITY_ZOOM = 12;
-const MIN_STATION_ZOOM = 10.5;
-const MIN_LANDMARK_ZOOM = 12.5;
+const MIN_STATION_ZOOM = 10;
 
 function definePinSymbol(pin: MapPin, zoom: number): SymbolDefinition {
   const text = zoom >= MIN_PIN_TITLE_ZOOM ? pin.title : '';
@@ -92,7 +91,7 @@ function defineSymbols({ camera, language, pinIndex, stops, landmarks }: MapSymb
     ...defineSchematicSymbols('water', language),
     ...defineSchematicSymbols('mountain', language),
     ...(zoom >= MIN_STATION_ZOOM ? defineSchematicSymbols('station', language) : []),
-    ...(zoom >= MIN_LANDMARK_ZOOM ? landmarks.map(defineLandmarkSymbol) : []),
+    ...landmarks.map(defineLandmarkSymbol),
   ];
 }
 

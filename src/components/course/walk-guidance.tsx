@@ -3,20 +3,21 @@ import { YStack } from '@tamagui/stacks';
 import { useState, type ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { CourseMap, getCourseCameraTarget } from '@/components/course/course-map';
+import { CourseMap } from '@/components/course/course-map';
 import { StopListButton } from '@/components/course/stop-list-button';
 import { WalkHeader } from '@/components/course/walk-header';
 import { WalkNotice } from '@/components/course/walk-notice';
 import { WalkPanel } from '@/components/course/walk-panel';
 import { LocateButton } from '@/components/map/locate-button';
 import { openSpotDetail } from '@/components/spot/spot-navigation';
+import type { CameraTarget } from '@/device/maps';
 import { useArrivalDetection, useCourseWalk } from '@/hooks/use-course-walk';
 import { usePosition } from '@/hooks/use-position';
 import type { CourseWalk, WalkStop } from '@/lib/course-walk';
 import type { Coordinates } from '@/lib/geo';
 import { CARD_GAP, PAGE_INSET, RADII } from '@/lib/theme';
 
-const MAX_LEG_ZOOM = 15.7;
+const MAX_WALK_ZOOM = 15.7;
 /** Keeps the stops clear of the map's buttons. */
 const SIDE_PADDING = 72;
 /** Includes room for a notice, which can appear after the camera has been fitted. */
@@ -24,26 +25,30 @@ const MIN_HEADER_HEIGHT = 96;
 
 type WalkGuidanceProps = { course: CourseWalk['course']; nextStop: WalkStop; onEnd: () => void };
 
-/** A walk in progress. The map opens on the whole course, and shows the next leg whenever the next stop changes. */
+function createCameraTarget(coordinates: Coordinates[]): CameraTarget {
+  return { coordinates, maxZoom: MAX_WALK_ZOOM, sidePadding: SIDE_PADDING };
+}
+
+/** Returns the spots from the stop before `nextStop` to the second stop after it. */
+function getSurroundingSpots(stops: WalkStop[], nextStop: WalkStop): Coordinates[] {
+  return stops
+    .filter(({ number }) => number >= nextStop.number - 1 && number <= nextStop.number + 2)
+    .map(({ spot }) => spot);
+}
+
+/** A walk in progress. The camera moves whenever the next stop changes. */
 export function WalkGuidance({ course, nextStop, onEnd }: WalkGuidanceProps): ReactElement {
-  const { stops, previousStop } = useCourseWalk();
+  const { stops } = useCourseWalk();
   const position = usePosition();
   const headerTop = useSafeAreaInsets().top + CARD_GAP;
   const [headerHeight, setHeaderHeight] = useState(0);
-  const [cameraTarget, setCameraTarget] = useState(() => ({
-    ...getCourseCameraTarget(course.polyline, stops),
-    sidePadding: SIDE_PADDING,
-  }));
+  const [cameraTarget, setCameraTarget] = useState(() => createCameraTarget(getSurroundingSpots(stops, nextStop)));
   const [targetStopIndex, setTargetStopIndex] = useState(nextStop.stopIndex);
   useArrivalDetection();
 
-  function showLegFrom(origin: Coordinates): void {
-    setCameraTarget({ coordinates: [origin, nextStop.spot], maxZoom: MAX_LEG_ZOOM, sidePadding: SIDE_PADDING });
-  }
-
   if (targetStopIndex !== nextStop.stopIndex) {
     setTargetStopIndex(nextStop.stopIndex);
-    showLegFrom((previousStop ?? nextStop).spot);
+    setCameraTarget(createCameraTarget(getSurroundingSpots(stops, nextStop)));
   }
 
   return (
@@ -72,7 +77,7 @@ export function WalkGuidance({ course, nextStop, onEnd }: WalkGuidanceProps): Re
         />
         <YStack position="absolute" right="$pageInset" bottom={RADII.sheet + PAGE_INSET} gap={10}>
           <StopListButton stopSpotIds={course.stopSpotIds} stops={stops} />
-          <LocateButton onLocate={showLegFrom} />
+          <LocateButton onLocate={(origin) => setCameraTarget(createCameraTarget([origin, nextStop.spot]))} />
         </YStack>
       </View>
       <WalkPanel nextStop={nextStop} />

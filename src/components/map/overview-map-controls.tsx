@@ -8,7 +8,8 @@ import { useTranslation } from 'react-i18next';
 import { useMapColors } from '@/components/map/map-colors';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
-import { getScaleBar } from '@/lib/map-camera';
+import { getScaleBar, SCHEMATIC_BOUNDS, type MapCamera } from '@/lib/map-camera';
+import { containsPoint } from '@/lib/map-projection';
 import { CARD_GAP, SHADOWS } from '@/lib/theme';
 
 export function ZoomButtons({ top, onZoom }: { top: number; onZoom: (scale: number) => void }): ReactElement {
@@ -30,10 +31,10 @@ export function ZoomButtons({ top, onZoom }: { top: number; onZoom: (scale: numb
 }
 
 /** The scale bar, above the note that the map is a schematic. */
-export function MapLegend({ bottom, metersPerPoint }: { bottom: number; metersPerPoint: number }): ReactElement {
+export function MapLegend({ bottom, camera }: { bottom: number; camera: MapCamera }): ReactElement {
   const { t } = useTranslation();
   const color = useMapColors().landmarkLabel;
-  const { distanceMeters, width } = getScaleBar(metersPerPoint);
+  const { distanceMeters, width } = getScaleBar(camera.metersPerPoint);
 
   return (
     <YStack position="absolute" left="$pageInset" bottom={bottom + 6} pointerEvents="none">
@@ -44,7 +45,7 @@ export function MapLegend({ bottom, metersPerPoint }: { bottom: number; metersPe
         </Text>
       </XStack>
       <Text variant="tabLabel" color={color} allowFontScaling={false}>
-        {t('map.attribution')}
+        {t(containsPoint(SCHEMATIC_BOUNDS, camera) ? 'map.attribution' : 'map.outsideSchematic')}
       </Text>
     </YStack>
   );

@@ -64,7 +64,7 @@ export function OverviewMap(props: MapContent & { viewport: Size }): ReactElemen
           )}
         </View>
       </GestureDetector>
-      <MapLegend bottom={insets.bottom} metersPerPoint={drawnCamera.metersPerPoint} />
+      <MapLegend bottom={insets.bottom} camera={drawnCamera} />
       {isInteractive && <ZoomButtons top={insets.top} onZoom={zoomAroundCenter} />}
     </View>
   );

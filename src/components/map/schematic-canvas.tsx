@@ -18,7 +18,9 @@ export function SchematicCanvas({ camera, viewport, route }: SchematicCanvasProp
   const size = { width: viewport.width + 2 * OVERSCAN, height: viewport.height + 2 * OVERSCAN };
   const planeSize = { width: size.width * metersPerPoint, height: size.height * metersPerPoint };
   const bounds = getBoundsAround(camera, planeSize);
+  const isOnSchematic = hasOverlap(bounds, SCHEMATIC_BOUNDS);
   const hasStreets = getZoom(metersPerPoint) >= MIN_STREET_ZOOM;
+  const hasGrid = hasStreets || !isOnSchematic;
 
   const land = getLayerPathData('land', bounds);
   const streets = hasStreets ? getLayerPathData('streets', bounds) : '';
@@ -41,9 +43,7 @@ export function SchematicCanvas({ camera, viewport, route }: SchematicCanvasProp
       style={{ position: 'absolute', left: -OVERSCAN, top: -OVERSCAN }}
     >
       <G strokeLinecap="round" strokeLinejoin="round">
-        {hasOverlap(bounds, SCHEMATIC_BOUNDS) && (
-          <Rect x={bounds.left} y={bounds.top} {...planeSize} fill={colors.water} />
-        )}
+        {isOnSchematic && <Rect x={bounds.left} y={bounds.top} {...planeSize} fill={colors.water} />}
         <G strokeOpacity={0.35}>
           {renderLine(land, colors.shallowWater, 30)}
           {renderLine(land, colors.shallowWater, 13)}
@@ -53,7 +53,7 @@ export function SchematicCanvas({ camera, viewport, route }: SchematicCanvasProp
         {renderArea(getLayerPathData('highlands', bounds), colors.highlands)}
         {renderArea(getLayerPathData('ridges', bounds), colors.ridges)}
         {renderArea(getLayerPathData('parks', bounds), colors.park)}
-        {hasStreets && renderLine(getGridPathData(bounds, getScaleBar(metersPerPoint).distanceMeters), colors.grid, 1)}
+        {hasGrid && renderLine(getGridPathData(bounds, getScaleBar(metersPerPoint).distanceMeters), colors.grid, 1)}
         {renderArea(getLayerPathData('lakes', bounds), colors.water)}
         {renderArea(getLayerPathData('islets', bounds), colors.park)}
         {renderLine(getLayerPathData('rivers', bounds), colors.water, 1.2, 80)}

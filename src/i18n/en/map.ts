@@ -4,4 +4,5 @@ export const map = {
   locate: 'Show my location',
   cluster: '{{pinCount}} spots. Zoom in',
   attribution: 'Simplified map · © OpenStreetMap',
+  outsideSchematic: 'Outside the area of this map',
 };

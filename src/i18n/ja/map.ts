@@ -6,4 +6,5 @@ export const map: Catalog['map'] = {
   locate: '現在地を表示',
   cluster: 'スポット{{pinCount}}件。拡大して表示',
   attribution: '略図 · © OpenStreetMap',
+  outsideSchematic: 'この地図の範囲外です',
 };

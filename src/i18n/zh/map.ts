@@ -6,4 +6,5 @@ export const map: Catalog['map'] = {
   locate: '显示我的位置',
   cluster: '{{pinCount}}个景点，放大查看',
   attribution: '示意图 · © OpenStreetMap',
+  outsideSchematic: '不在本地图范围内',
 };
