@@ -32,7 +32,7 @@ export function sendImport({
   );
 }
 
-/** Fetches the file instead of linking to it, so that a failure shows a message and the titles are in the editor's language. */
+/** Unlike a link, a request reports its failure and gets the column titles in the editor's language. */
 export async function downloadExport(collection: SpreadsheetCollection, format: SpreadsheetFormat): Promise<void> {
   const request = apiClient.GET('/admin/exports/{collection}', {
     params: { path: { collection }, query: { format } },

@@ -36,7 +36,7 @@ export const contentListQuerySchema = z.object({
   pageSize: z.coerce.number().int().min(1).max(200).default(50),
 });
 
-export const contentSummarySchema = z
+const contentSummarySchema = z
   .object({
     id: contentIdSchema,
     name: localizedTextSchema,

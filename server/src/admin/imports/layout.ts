@@ -2,7 +2,7 @@ import type { Message } from '../../http/api-error.ts';
 import type { ContentFields, ContentType } from '../content/content-type.ts';
 import type { StaffText } from '../staff-language.ts';
 
-/** The texts of one row by column key. A key is absent when the file lacks that column, and '' when the cell is empty. */
+/** The texts of one row by column key. An empty cell is ''; a column that the file lacks has no key. */
 export type Cells = Partial<Record<string, string>>;
 
 export type ColumnHeading = {

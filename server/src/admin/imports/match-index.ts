@@ -1,7 +1,7 @@
 import type { ContentFields } from '../content/content-type.ts';
 import type { SpreadsheetLayout } from './layout.ts';
 
-export type MatchIndex<Entry> = {
+type MatchIndex<Entry> = {
   addEntry: (entry: Entry) => void;
   /** Returns the entries that describe the same spot or event as fields. */
   findMatches: (fields: ContentFields) => Entry[];

@@ -29,7 +29,7 @@ export const EVENT_SOURCE_COLUMNS: ColumnHeading[] = [
   { key: 'url', title: { ja: 'URL', en: 'URL' } },
 ];
 
-/** Returns the city of a row that has no city cell. The publisher comes last, since a city may list its neighbours' spots. */
+/** For a row without a city cell. The publisher comes last, since a city may list its neighbours' spots. */
 export function inferCity(address = '', publisher = ''): City | undefined {
   return parseCity(address) ?? parseCity(publisher);
 }

@@ -32,7 +32,7 @@ function planUpdate(layout: SpreadsheetLayout, cells: Cells, item: StoredItem): 
   return { rowStatus: 'update', item, fields, changedColumns, exportedRevision, problems };
 }
 
-/** A retired duplicate does not make a row ambiguous. Alone, it still matches, so that an import cannot bring it back. */
+/** A retired duplicate does not make a row ambiguous. Alone, it still matches, so no import recreates it. */
 function preferActiveItems(items: StoredItem[]): StoredItem[] {
   const activeItems = items.filter((item) => item.retiredAt === null);
   return activeItems.length > 0 ? activeItems : items;

@@ -27,7 +27,7 @@ function getFilledRows(records: string[][]): WorksheetRow[] {
   return rows;
 }
 
-/** Returns the worksheets of a CSV or XLSX file without blank rows. The content decides the format, not the file name. */
+/** Returns the worksheets of a CSV or XLSX file without blank rows. The content decides the format. */
 export async function readSpreadsheet(bytes: Uint8Array): Promise<Worksheet[]> {
   const isWorkbook = ZIP_SIGNATURE.equals(bytes.subarray(0, ZIP_SIGNATURE.length));
   const worksheets = isWorkbook ? await readXlsx(bytes) : [{ name: '', records: readCsv(bytes) }];

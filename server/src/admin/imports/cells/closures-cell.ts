@@ -32,7 +32,7 @@ export function parseClosures(text: string): Closure[] | undefined {
   return parseEvery(splitEntries(foldText(text)), parseClosure);
 }
 
-/** Returns news with exactly the given closures. An item whose closure is not among them keeps its text, if it has any. */
+/** Returns news with exactly the given closures. An item whose closure is not among them keeps its text. */
 export function replaceClosures(news: NewsFields[], closures: Closure[], today: string): NewsFields[] {
   const unassignedClosures = new Set(closures);
   const keptNews = news.flatMap((item) => {

@@ -4,7 +4,7 @@ import { getComparisonKey } from '../../spreadsheets/cell-text.ts';
 import type { StaffText } from '../../staff-language.ts';
 
 /** The labels that an export writes for each value, and the synonyms that an import also accepts. */
-export type Terms<Value extends string> = Record<Value, StaffText & { synonyms?: string[] }>;
+type Terms<Value extends string> = Record<Value, StaffText & { synonyms?: string[] }>;
 
 export const CITY_TERMS: Terms<City> = {
   izumo: { ja: '出雲市', en: 'Izumo', synonyms: ['出雲', 'Izumo City'] },
