@@ -1,9 +1,10 @@
 import type { EditorFixtures } from './editor';
 import { createText } from './editor-api';
 import type { EditorPage } from './editor-page';
+import { IMPORT_SCENES } from './import-scenes';
 
 type SceneFixtures = Pick<EditorFixtures, 'editor' | 'api' | 'staffMember'>;
-type Scene = (fixtures: SceneFixtures) => Promise<unknown>;
+export type Scene = (fixtures: SceneFixtures) => Promise<unknown>;
 
 const SPOT_PATH = '/spots/matsue-castle';
 const SPOT_LIST_URL = /\/admin\/spots\?/;
@@ -141,4 +142,5 @@ export const EDITOR_SCENES: Record<string, Scene> = {
     await editor.openPath('/staff');
     await editor.getButton(editor.labels.staff.add).click();
   },
+  ...IMPORT_SCENES,
 };
