@@ -5,7 +5,7 @@ import { ConnectionError } from '@/services/api-errors';
 import type { Course, Frame, GuideEvent, Spot } from '@/services/api-types';
 
 /** Every status except `ready` means that the device has no cached catalog yet. */
-export type CatalogStatus = 'loading' | 'ready' | 'offline' | 'error';
+type CatalogStatus = 'loading' | 'ready' | 'offline' | 'error';
 
 export function useSpots(): Spot[] {
   return useStore(useStores().catalog, (state) => state.spots);

@@ -7,7 +7,7 @@ import { useStores } from '@/hooks/use-stores';
 import { useHasSyncFailed } from '@/hooks/use-sync';
 import { listPhotoFiles } from '@/lib/media-files';
 
-export type OfflineDownloadStatus = 'off' | 'downloading' | 'paused' | 'interrupted' | 'diskFull' | 'complete';
+type OfflineDownloadStatus = 'off' | 'downloading' | 'paused' | 'interrupted' | 'diskFull' | 'complete';
 
 /** Returns the share of the catalog's photo files that are on disk. It is 100 only when none is missing. */
 export function useOfflineDownloadPercent(): number {

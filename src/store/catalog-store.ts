@@ -10,7 +10,7 @@ import { createPersistedValue } from '@/services/persisted-value';
 
 type SpotNames = Record<string, LocalizedText>;
 
-export type CatalogState = {
+type CatalogState = {
   hasCache: boolean;
   spots: Spot[];
   spotsById: Map<string, Spot>;

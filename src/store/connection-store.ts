@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { StorageCapability } from '@/device/storage';
 import { createPersistedValue } from '@/services/persisted-value';
 
-export type ConnectionState = {
+type ConnectionState = {
   /** True when the latest request got no response from the API. */
   isOffline: boolean;
   /** For display only. Sync relies on the server's cursors, never on the device's clock. */

@@ -29,7 +29,7 @@ export type DataStores = {
   sync: SyncStore;
 };
 
-export type DataStoreDependencies = {
+type DataStoreDependencies = {
   device: Pick<Device, 'storage' | 'secureStorage' | 'files' | 'socialAuth'>;
   apiBaseUrl: string;
   /** Replaces axios's default transport. */

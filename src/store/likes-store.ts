@@ -9,7 +9,7 @@ import type { LikeTarget } from '@/services/api-types';
 import { createPersistedValue } from '@/services/persisted-value';
 import { getToken, type SessionStore } from '@/store/session-store';
 
-export type LikesState = Likes & {
+type LikesState = Likes & {
   /** Shows the new state at once. Rolls it back and rejects when the request fails. */
   setLike: (target: LikeTarget, isLiked: boolean) => Promise<void>;
   syncLikes: () => Promise<void>;

@@ -6,7 +6,7 @@ import { hasMediaKind, listOverlayFiles, type MediaFile, type MediaKind } from '
 import { downloadMediaFiles } from '@/services/media-download';
 import type { CatalogStore } from '@/store/catalog-store';
 
-export type MediaState = {
+type MediaState = {
   /** Local URIs by file name. Read from disk at each launch, because iOS moves the app's directory on update. */
   storedUris: Map<string, string>;
   /** True from a failed overlay download until the next attempt starts. */

@@ -22,7 +22,7 @@ type DownloadSettings = {
   totalBytes: number | null;
 };
 
-export type OfflineDownloadState = DownloadSettings & {
+type OfflineDownloadState = DownloadSettings & {
   /** Why the latest attempt left files missing. */
   failure: 'interrupted' | 'diskFull' | null;
   /** Starts the download, or resumes it with the missing files. */

@@ -7,7 +7,7 @@ import type { ApiClient } from '@/services/api-client';
 import type { Language, SocialProvider, User } from '@/services/api-types';
 import type { Session, SessionStorage } from '@/services/session-storage';
 
-export type SessionState = {
+type SessionState = {
   session: Session | null;
   /** Null when the server has no provider configured, and until the first sync after launch. */
   socialProvider: SocialProvider | null;

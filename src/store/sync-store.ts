@@ -10,7 +10,7 @@ import type { OfflineDownloadStore } from '@/store/offline-download-store';
 import type { SessionStore } from '@/store/session-store';
 import type { UserRecordsStore } from '@/store/user-records-store';
 
-export type SyncState = {
+type SyncState = {
   /** The first error of the latest sync, or null when it succeeded. */
   syncError: unknown;
   /** Syncs the catalog and the account. Never rejects; media downloads continue after it resolves. */

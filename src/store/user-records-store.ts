@@ -24,7 +24,7 @@ import { getToken, getUserId, type SessionStore } from '@/store/session-store';
 /** The active owner's records, newest first. */
 type RecordsView = UserRecords & { rejectedLocationIds: string[]; pendingMutationCount: number };
 
-export type UserRecordsState = RecordsView & {
+type UserRecordsState = RecordsView & {
   toggleFavorite: (spotId: string) => void;
   /** Adds `location`, or replaces the saved location with the same ID. */
   putSavedLocation: (location: SavedLocation) => void;

@@ -4,7 +4,7 @@ import type { FakeDatabase } from './database';
 import { HttpError, type Routes } from './router';
 
 const PAGE_SIZE = 200;
-export const PHOTO_BYTES = { detailBytes: 900_000, listBytes: 100_000 };
+const PHOTO_BYTES = { detailBytes: 900_000, listBytes: 100_000 };
 
 function parseRevision(database: FakeDatabase, cursor: string): number {
   const [epoch, revision] = cursor.split('.').map(Number);

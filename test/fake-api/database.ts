@@ -10,7 +10,7 @@ import type {
   User,
 } from '@/services/api-types';
 
-export type CatalogRow<Name extends CollectionName> = { item: CatalogItem<Name>; revision: number };
+type CatalogRow<Name extends CollectionName> = { item: CatalogItem<Name>; revision: number };
 
 export type FakeAccount = { user: User; favorites: Favorite[]; savedLocations: SavedLocation[]; likes: LikeTarget[] };
 

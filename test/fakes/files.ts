@@ -3,7 +3,7 @@ import type { FilesCapability } from '@/device/files';
 const STORAGE_URI = 'file:///documents/media/';
 const WEBP_CONTENT = 'RIFF....WEBP';
 
-export type FakeFiles = FilesCapability & {
+type FakeFiles = FilesCapability & {
   availableBytes: number;
   /** Resolves to the content of a download. Tests replace it to fail or delay downloads. */
   fetchContent: (url: string, signal: AbortSignal) => Promise<string>;

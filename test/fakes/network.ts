@@ -1,6 +1,6 @@
 import type { NetworkCapability } from '@/device/network';
 
-export type FakeNetwork = NetworkCapability & { emitConnectivity: (isConnected: boolean) => void };
+type FakeNetwork = NetworkCapability & { emitConnectivity: (isConnected: boolean) => void };
 
 export function createFakeNetwork(): FakeNetwork {
   const listeners = new Set<(isConnected: boolean) => void>();

@@ -1,6 +1,6 @@
 import type { SecureStorageCapability } from '@/device/secure-storage';
 
-export type FakeSecureStorage = SecureStorageCapability & { items: Map<string, string> };
+type FakeSecureStorage = SecureStorageCapability & { items: Map<string, string> };
 
 export function createFakeSecureStorage(): FakeSecureStorage {
   const items = new Map<string, string>();

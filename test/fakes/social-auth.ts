@@ -1,6 +1,6 @@
 import type { SocialAuthCapability } from '@/device/social-auth';
 
-export type FakeSocialAuth = jest.Mocked<SocialAuthCapability>;
+type FakeSocialAuth = jest.Mocked<SocialAuthCapability>;
 
 /** Grants every authorization request. */
 export function createFakeSocialAuth(): FakeSocialAuth {

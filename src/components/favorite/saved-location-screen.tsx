@@ -19,13 +19,16 @@ import type { SavedLocation } from '@/services/api-types';
 
 /** The camera includes the user only within this distance, so that the saved location's streets stay readable. */
 const MAX_FRAMED_DISTANCE_METERS = 5000;
+const WALKING_ZOOM = 14;
 
 function SavedLocationMap({ location, insets }: { location: Coordinates; insets: MapInsets }): ReactElement {
   const position = usePosition();
   const spots = useSpots();
   const [cameraTarget] = useState<CameraTarget>(() => {
     const isUserNear = position !== null && getDistanceMeters(position, location) <= MAX_FRAMED_DISTANCE_METERS;
-    return { coordinates: isUserNear ? [location, position] : [location], maxZoom: getLocationZoom(location, spots) };
+    return isUserNear
+      ? { coordinates: [location, position], maxZoom: WALKING_ZOOM }
+      : { coordinates: [location], maxZoom: getLocationZoom(location, spots) };
   });
 
   return (

@@ -22,7 +22,7 @@ export const account: Catalog['account'] = {
     message: '次の宛先に届いた6桁のコードを入力',
     label: '6桁のコード',
     validity: '有効期限は10分です',
-    invalid: 'コードが無効です。再入力または再送信してください。',
+    invalid: 'コードが無効です。もう一度お試しください。',
     resend: 'コードを再送信',
     resendCountdown: '再送信まで{{seconds}}秒',
     resent: '再送信しました',

@@ -12,12 +12,12 @@ export const favorite: Catalog['favorite'] = {
   unavailable: {
     badge: '掲載休止中',
     unknownName: '保存したスポット',
-    message: '掲載が再開されると、ここに戻ります。',
+    message: '掲載が再開されると戻ります。',
   },
   location: {
     title: '保存した場所',
-    emptyTitle: '保存した場所はまだありません',
-    emptyMessage: 'ホテルや駐車場を保存しておけば、迷わず戻れます。',
+    emptyTitle: '保存した場所はありません',
+    emptyMessage: 'ホテルや駐車場を保存しておけば、\n迷わず戻れます。',
     usage: '{{savedCount}} / {{maxCount}}件を保存中',
     saveSpot: '場所を保存',
     savePosition: '現在地を保存',

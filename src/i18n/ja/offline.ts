@@ -1,10 +1,10 @@
 import type { Catalog } from '@/i18n/en';
 
 export const offline: Catalog['offline'] = {
-  needsConnection: '通信が必要です。接続してからお試しください。',
+  needsConnection: 'インターネット接続が必要です。',
   requestFailed: 'うまくいきませんでした。もう一度お試しください。',
   title: 'オフライン用に保存',
-  offerMessage: '電波の届かない場所でも写真を見られます。',
+  offerMessage: '圏外でも写真を見られます。',
   heading: '圏外でも安心',
   message:
     '説明文、コース、イベント、フレームはオフラインでも使えます。全スポットの写真も保存しておくと、自動で更新されます。',

@@ -1,7 +1,7 @@
 import type { Catalog } from '@/i18n/en';
 
 export const settings: Catalog['settings'] = {
-  signInHint: 'いいねやお気に入りの同期ができます',
+  signInHint: 'いいね・お気に入りの同期に',
   syncedAt: '最終同期 {{time}}',
   syncPending: '同期待ちの変更：{{changeCount}}件',
   displayName: {

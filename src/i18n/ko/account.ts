@@ -22,7 +22,7 @@ export const account: Catalog['account'] = {
     message: '아래 주소로 보낸 6자리 코드를 입력하세요',
     label: '6자리 코드',
     validity: '10분 동안 유효해요',
-    invalid: '유효하지 않은 코드예요. 다시 입력하거나 새로 받으세요.',
+    invalid: '유효하지 않은 코드예요. 다시 입력해 주세요.',
     resend: '코드 다시 받기',
     resendCountdown: '{{seconds}}초 후 다시 받기',
     resent: '새 코드를 보냈어요',
