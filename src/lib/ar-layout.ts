@@ -1,4 +1,4 @@
-import { type Coordinates, getBearingDegrees, getDistanceMeters, normalizeDegrees } from '@/lib/geo';
+import { type Coordinates, getBearingDegrees, getDistanceMeters } from '@/lib/geo';
 import type { SavedLocation, Spot } from '@/services/api-types';
 
 export type ArItem = Spot | SavedLocation;

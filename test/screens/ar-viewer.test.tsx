@@ -30,8 +30,11 @@ async function panRight(device: FakeDevice, totalDegrees: number) {
   }
 }
 
+// The library publishes the type of this function's native stub, which takes no argument.
+const readAnimatedStyle = getAnimatedStyle as unknown as (element: object) => { transform: [Record<string, number>] };
+
 function getTranslation(testId: string) {
-  const { transform } = getAnimatedStyle(screen.getByTestId(testId)) as { transform: [Record<string, number>] };
+  const { transform } = readAnimatedStyle(screen.getByTestId(testId));
   return Object.values(transform[0])[0] ?? NaN;
 }
 
