@@ -48,6 +48,18 @@ test.describe('the spot form', () => {
     await expect(editor.getTextbox('緯度')).toHaveAccessibleDescription(/入力してください/);
   });
 
+  test('keeps the caret while an input method composes in the middle of a name', async ({ page, context, editor }) => {
+    const session = await context.newCDPSession(page);
+    await editor.getTextbox('Name (日本語)').fill('国宝城');
+    await page.keyboard.press('ArrowLeft');
+
+    await session.send('Input.imeSetComposition', { text: 'まつ', selectionStart: 2, selectionEnd: 2 });
+    await session.send('Input.imeSetComposition', { text: 'まつえ', selectionStart: 3, selectionEnd: 3 });
+    await page.keyboard.insertText('松江');
+
+    await expect(editor.getTextbox('Name (日本語)')).toHaveValue('国宝松江城');
+  });
+
   test('previews the English text for Korean when the Korean text is missing', async ({ page }) => {
     await page.getByRole('radiogroup', { name: 'Preview language' }).getByText('한국어').click();
 

@@ -143,6 +143,7 @@ export function createEditorTheme(t: TFunction): MantineThemeOverride {
       ActionIcon: { defaultProps: { variant: 'subtle', color: 'gray', size: 36 } },
       Alert: { defaultProps: { radius: 8 } },
       Badge: { defaultProps: { variant: 'light', radius: 6, tt: 'none', fz: 12, fw: 600, h: 22, px: 8, lts: 0 } },
+      Checkbox: { defaultProps: { iconColor: getColor('on-accent') } },
       Drawer: { defaultProps: { position: 'right', closeButtonProps }, styles: dialogStyles },
       InputWrapper: {
         defaultProps: { inputWrapperOrder: ['label', 'input', 'error', 'description'] },

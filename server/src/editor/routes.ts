@@ -41,8 +41,9 @@ export function createEditorRoutes(dependencies: EditorDependencies, editorDirec
     onFound: (_path, context) => context.header('Cache-Control', 'no-cache'),
   });
 
-  return new Hono()
-    .use('/editor/*', createSecurityHeaders(dependencies), compress())
-    .get('/editor/assets/*', serveAsset, (context) => context.notFound())
-    .get('/editor/*', serveIndex);
+  const router = new Hono();
+  router.use('/editor/*', createSecurityHeaders(dependencies), compress());
+  router.get('/editor/assets/*', serveAsset, (context) => context.notFound());
+  router.get('/editor/*', serveIndex);
+  return router;
 }

@@ -35,7 +35,7 @@ export function NewClosurePage(): ReactNode {
   });
   const { spotIds, body } = form.values;
   const announcement = useMutation({
-    mutationFn: () => getResponseData(apiClient.POST('/admin/closures', { body: form.values })),
+    mutationFn: () => getResponseData(apiClient.POST('/admin/closures', { body: form.getValues() })),
     onSuccess: async () => {
       showSuccess(t('closures.announced', { count: spotIds.length }));
       form.setInitialValues(form.getValues());

@@ -1,4 +1,4 @@
-import { Button, Group, SegmentedControl, Text } from '@mantine/core';
+import { Alert, Button, Group, SegmentedControl, Text } from '@mantine/core';
 import { Eraser, Undo2, Waypoints } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,16 +6,17 @@ import { useTranslation } from 'react-i18next';
 import type { FieldsProps } from '../content/content-definition';
 import type { CourseValues } from '../content/content-values';
 import { FieldError } from '../content/form/nested-errors';
+import { useDisplayName } from '../i18n/use-display-name';
 import { TrackLoader } from '../imports/track-loader';
 import type { LoadedTrack } from '../imports/track-preview';
 import { toCoordinates, toPosition, type Coordinates } from '../lib/coordinates';
-import { insertPosition, suggestDurationMin, type Position } from '../lib/course-line';
+import { insertPosition, isFarFromLine, suggestDurationMin, type Position } from '../lib/course-line';
 import { BaseMap } from '../maps/base-map';
 import { DraggableMarker } from '../maps/draggable-marker';
 import { VERTEX_ICON } from '../maps/markers';
 import { SectionCard } from '../ui/section-card';
 import { CourseOverlay } from './course-overlay';
-import { useCourseGeometry } from './use-course-geometry';
+import { useCourseGeometry, type CourseGeometry } from './use-course-geometry';
 
 /** Where a click on the map adds its point: into the nearest segment, or after the last point. */
 const CLICK_MODES = ['insert', 'append'] as const;
@@ -96,7 +97,21 @@ export function LineCard({ form }: FieldsProps<CourseValues>): ReactNode {
       <Text size="xs" c="dimmed" mt={6}>
         {t(`course.clickHints.${clickMode}`)} {t('course.pointHint')}
       </Text>
+      <DistantStopsAlert geometry={geometry} />
       <FieldError errors={form.errors} path="polyline" />
     </SectionCard>
+  );
+}
+
+function DistantStopsAlert({ geometry: { line, stops } }: { geometry: CourseGeometry }): ReactNode {
+  const { t } = useTranslation();
+  const getDisplayName = useDisplayName();
+  const names = stops.filter((stop) => isFarFromLine(line, toPosition(stop))).map((stop) => getDisplayName(stop.name));
+
+  if (names.length === 0) return null;
+  return (
+    <Alert color="yellow" p="xs" mt="xs">
+      {t('course.distantStops', { names })}
+    </Alert>
   );
 }

@@ -32,9 +32,12 @@ export function ClosuresCard(): ReactNode {
               key={key}
               component={Link}
               to="/closures"
-              noWrap
               label={formatClosure(closure, t)}
-              description={items.map((item) => getDisplayName(spotsById.get(item.spotId)?.name)).join(' / ')}
+              description={
+                <Text span inherit lineClamp={2}>
+                  {items.map((item) => getDisplayName(spotsById.get(item.spotId)?.name)).join(' / ')}
+                </Text>
+              }
               leftSection={
                 <ThemeIcon variant="light" color="red" size={36}>
                   <Megaphone size={18} />

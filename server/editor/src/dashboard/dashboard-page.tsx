@@ -1,4 +1,4 @@
-import { Button, Group, NavLink, Paper, SimpleGrid, Stack, Text, ThemeIcon } from '@mantine/core';
+import { Group, NavLink, Paper, SimpleGrid, Stack, Text, ThemeIcon } from '@mantine/core';
 import { useQuery } from '@tanstack/react-query';
 import { ChevronRight, FilePen, ImageOff, Languages, MapPinOff, type LucideIcon } from 'lucide-react';
 import type { ReactNode } from 'react';

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { getStopKeys, insertPosition, suggestDurationMin, type Position } from './course-line';
+import { getStopKeys, insertPosition, isFarFromLine, suggestDurationMin, type Position } from './course-line';
 
 const WEST: Position = [133.0, 35.4];
 const CENTER: Position = [133.1, 35.4];
@@ -15,6 +15,16 @@ describe('insertPosition', () => {
 
   it('appends to a line of one point', () => {
     expect(insertPosition([WEST], EAST)).toEqual([WEST, EAST]);
+  });
+});
+
+describe('isFarFromLine', () => {
+  it('returns false 100 m from the middle of a long segment', () => {
+    expect(isFarFromLine([WEST, EAST], [133.1, 35.4009])).toBe(false);
+  });
+
+  it('returns true 9 km beyond the end of the line', () => {
+    expect(isFarFromLine([WEST, CENTER], EAST)).toBe(true);
   });
 });
 

@@ -1,3 +1,4 @@
+import CheapRuler from 'cheap-ruler';
 import { minBy, range } from 'es-toolkit';
 
 import { estimateWalkingMinutes, getDistanceMeters, type Position } from '../../../src/common/geo';
@@ -5,6 +6,7 @@ import { estimateWalkingMinutes, getDistanceMeters, type Position } from '../../
 export { getLengthKm, type Position } from '../../../src/common/geo';
 
 const MINUTES_PER_STOP = 15;
+const MAX_STOP_OFFSET_METERS = 300;
 
 /** Returns the walking time plus a short visit at each stop. */
 export function suggestDurationMin(distanceKm: number, stopCount: number): number {
@@ -19,6 +21,13 @@ export function insertPosition(polyline: Position[], position: Position): Positi
   };
   const index = minBy(range(1, polyline.length), getDetourMeters) ?? polyline.length;
   return polyline.toSpliced(index, 0, position);
+}
+
+/** True when `polyline` does not pass near `position`, as after a stop is added to a course with a drawn line. */
+export function isFarFromLine(polyline: Position[], position: Position): boolean {
+  if (polyline.length < 2) return false;
+  const ruler = new CheapRuler(position[1], 'meters');
+  return ruler.distance(position, ruler.pointOnLine(polyline, position).point) > MAX_STOP_OFFSET_METERS;
 }
 
 /** Returns a unique key for each stop. A loop visits one spot twice, so a spot's ID alone is not unique. */

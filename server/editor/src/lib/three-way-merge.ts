@@ -14,7 +14,8 @@ type Entity = { id: string };
 /** Returns the dotted paths at which two objects differ. An array counts as one value. */
 export function getChangedPaths(before: object, after: object): string[] {
   return Object.keys(after).flatMap((key) => {
-    const [valueBefore, valueAfter]: unknown[] = [get(before, key), get(after, key)];
+    const valueBefore: unknown = get(before, key);
+    const valueAfter: unknown = get(after, key);
     if (isPlainObject(valueBefore) && isPlainObject(valueAfter)) {
       return getChangedPaths(valueBefore, valueAfter).map((path) => `${key}.${path}`);
     }

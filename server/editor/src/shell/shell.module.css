@@ -88,6 +88,10 @@
 }
 
 @media print {
+  .layout {
+    min-height: 0;
+  }
+
   .sidebar,
   .header,
   .aside {

@@ -7,7 +7,6 @@
   background: #ffffff;
   box-shadow: var(--mantine-shadow-md);
   color: #111111;
-  page: sign;
   print-color-adjust: exact;
 }
 
@@ -24,7 +23,7 @@
 }
 
 .name {
-  font-size: min(9cqw, calc(165cqw / var(--character-count)));
+  font-size: clamp(4.5cqw, 84cqw / var(--character-count), 9cqw);
   font-weight: 700;
   line-height: 1.25;
   text-wrap: balance;
@@ -60,6 +59,10 @@
 }
 
 @media print {
+  body:has(.sheet) {
+    page: sign;
+  }
+
   .sheet {
     width: 210mm;
     box-shadow: none;

@@ -47,6 +47,7 @@ export function SpotSelect(props: SelectProps): ReactNode {
   return (
     <Select
       searchable
+      comboboxProps={{ keepMounted: false }}
       data={options}
       filter={({ search }) =>
         options.filter(({ spot }) => isSpotMatch(spot, search)).slice(0, MAX_VISIBLE_OPTION_COUNT)

@@ -46,6 +46,10 @@ export function formatFieldValue(values: ContentValues, path: string, context: F
 
   const value = values[field] ?? '';
   if (typeof value === 'boolean') return context.t(value ? 'common.on' : 'common.off');
-  if (Array.isArray(value)) return value.filter((item) => typeof item === 'string' && item !== '').join(', ');
+  if (Array.isArray(value))
+    return value
+      .filter((item) => typeof item === 'string')
+      .filter(Boolean)
+      .join(', ');
   return typeof value === 'object' ? value[language ?? 'ja'] : String(value);
 }

@@ -10,6 +10,7 @@ import { getColor } from '../../theme';
 import { WrappingInput } from '../../ui/wrapping-input';
 import type { FormInputs } from '../content-definition';
 import classes from './localized-fields.module.css';
+import { useTextInputProps } from './use-text-input-props';
 
 type LocalizedRow = {
   /** The form path of a `LocalizedText`. */
@@ -79,7 +80,7 @@ function LocalizedInput({
   const isMissing = isTranslationMissing(row.text, language);
   const fallbackHint = t(hasText(row.text, 'en') ? 'translation.fallbackEnglish' : 'translation.fallbackJapanese');
   const inputProps = {
-    ...form.getInputProps(`${row.path}.${language}`),
+    ...useTextInputProps(form, `${row.path}.${language}`),
     lang: language,
     label: LANGUAGE_NAMES[language],
     'aria-label': `${row.label} (${LANGUAGE_NAMES[language]})`,

@@ -37,7 +37,7 @@ export function RemoteChangeAlert<Values extends ContentValues>({
                 <Button
                   variant="default"
                   size="xs"
-                  onClick={() => form.setValues(copyPaths(form.values, after.values, [path]))}
+                  onClick={() => form.setValues(copyPaths(form.getValues(), after.values, [path]))}
                 >
                   {t('conflict.useRemote')}
                 </Button>

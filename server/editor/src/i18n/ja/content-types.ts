@@ -70,6 +70,7 @@ export const contentTypes: Translation<typeof english> = {
       append: '歩く順に地図をクリックして、線をのばします。',
     },
     pointHint: '白い点はドラッグで移動、クリックで削除できます。',
+    distantStops: 'ルートがまだ通っていないスポットがあります：{{names, list}}',
     undo: '元に戻す',
     joinStops: 'スポットを直線で結ぶ',
     redraw: '描き直す',
