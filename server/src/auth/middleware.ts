@@ -11,10 +11,10 @@ export function getBearerToken(context: Context): string | undefined {
 
 /** Sets the `user` and `token` variables, or responds with 401. */
 export function requireUser({ database, clock }: Dependencies, getToken = getBearerToken): MiddlewareHandler<AppEnv> {
-  const findTokenUser = prepareFindTokenUser(database);
+  const findTokenUser = prepareFindTokenUser(database, clock);
   return async (context, next) => {
     const token = getToken(context);
-    const user = token && (await findTokenUser(token, clock.now()));
+    const user = token && (await findTokenUser(token));
     if (!user) throw createUnauthorizedError();
     context.set('user', user);
     context.set('token', token);

@@ -1,7 +1,9 @@
 import { hash, randomBytes } from 'node:crypto';
-import { and, eq, getTableColumns, gt, sql } from 'drizzle-orm';
+import DataLoader from 'dataloader';
+import { and, eq, gt, sql } from 'drizzle-orm';
 import type { Queryable } from '../database/client.ts';
 import { authTokens, users, type UserRow } from '../database/schema.ts';
+import type { Clock } from '../dependencies.ts';
 
 const TOKEN_LENGTH_BYTES = 32;
 const TOKEN_LIFETIME_MS = 180 * 24 * 60 * 60 * 1000;
@@ -17,21 +19,30 @@ export async function issueToken(database: Queryable, userId: string, now: Date)
   return token;
 }
 
-/** Returns a function that finds the current row of a token's user, unless the token is revoked or expired. */
-export function prepareFindTokenUser(database: Queryable): (token: string, now: Date) => Promise<UserRow | undefined> {
+/**
+ * Returns a function that finds the current row of a token's user, unless the token is revoked or expired. Lookups in
+ * one turn of the event loop share a query. Nothing is cached, so a revocation takes effect at once.
+ */
+export function prepareFindTokenUser(
+  database: Queryable,
+  clock: Clock,
+): (token: string) => Promise<UserRow | undefined> {
+  const { tokenHash, userId, expiresAt } = authTokens;
   const statement = database
-    .select(getTableColumns(users))
+    .select({ tokenHash, user: users })
     .from(authTokens)
-    .innerJoin(users, eq(users.id, authTokens.userId))
-    .where(
-      and(eq(authTokens.tokenHash, sql.placeholder('tokenHash')), gt(authTokens.expiresAt, sql.placeholder('now'))),
-    )
-    .prepare('find_token_user');
+    .innerJoin(users, eq(users.id, userId))
+    .where(and(sql`${tokenHash} = any(${sql.placeholder('tokenHashes')})`, gt(expiresAt, sql.placeholder('now'))))
+    .prepare('find_token_users');
 
-  return async (token, now) => {
-    const [user] = await statement.execute({ tokenHash: hashToken(token), now });
-    return user;
-  };
+  async function findUsers(tokenHashes: readonly string[]): Promise<(UserRow | undefined)[]> {
+    const rows = await statement.execute({ tokenHashes, now: clock.now() });
+    const usersByTokenHash = new Map(rows.map((row) => [row.tokenHash, row.user]));
+    return tokenHashes.map((requestedHash) => usersByTokenHash.get(requestedHash));
+  }
+
+  const loader = new DataLoader(findUsers, { cache: false, batchScheduleFn: setImmediate });
+  return (token) => loader.load(hashToken(token));
 }
 
 export async function revokeToken(database: Queryable, token: string): Promise<void> {

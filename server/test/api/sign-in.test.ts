@@ -165,6 +165,16 @@ describe('a token', () => {
     expect(JSON.stringify(rows)).not.toContain(token);
   });
 
+  it('resolves to its own user among simultaneous requests', async () => {
+    const firstUser = await insertUser(database);
+    const secondUser = await insertUser(database);
+    const tokens = [secondUser.token, 'NULL,"}', firstUser.token];
+
+    const responses = await Promise.all(tokens.map((token) => sendRequest('GET', '/me', { token })));
+
+    expect(responses).toMatchObject([{ body: { id: secondUser.id } }, { status: 401 }, { body: { id: firstUser.id } }]);
+  });
+
   it('expires after 180 days', async () => {
     const { token } = await insertUser(database);
 
