@@ -1,4 +1,6 @@
-import { expect } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
+
+import { expect, type APIRequestContext } from '@playwright/test';
 
 import type {
   Collection,
@@ -8,7 +10,7 @@ import type {
   LocalizedText,
   SpotFields,
 } from '../../server/editor/src/api/api-types';
-import { fetchSignInCode } from './accounts';
+import { createClient, fetchSignInCode, REAL_BACKEND } from './accounts';
 import { API_URL } from './environment';
 
 type Item<Fields> = Fields & { id: string; revision: number };
@@ -27,39 +29,39 @@ export function getFutureDate(dayCount: number) {
   return new Date(Date.now() + dayCount * DAY_MS).toISOString().slice(0, 10);
 }
 
-async function sendRequest<Result>(method: string, path: string, body?: object, token?: string) {
-  const response = await fetch(API_URL + path, {
-    method,
-    headers: { 'Content-Type': 'application/json', ...(token && { Authorization: `Bearer ${token}` }) },
-    body: body && JSON.stringify(body),
-  });
-  if (!response.ok) throw new Error(`${method} ${path} returned ${response.status}: ${await response.text()}`);
-  return (response.status === 204 ? undefined : await response.json()) as Result;
-}
-
 /** Retries, because a code that another worker requests for the same address replaces this one. */
 export async function createToken(email: string) {
+  const client = createClient(REAL_BACKEND);
   let token = '';
   await expect(async () => {
-    await sendRequest('POST', '/auth/code', { email, language: 'en' });
-    ({ token } = await sendRequest<{ token: string }>('POST', '/auth/verify', {
-      email,
-      code: await fetchSignInCode(email),
-    }));
+    await client.requestSignInCode(email, 'en');
+    ({ token } = await client.verifySignInCode(email, await fetchSignInCode(email)));
   }).toPass();
   return token;
 }
 
-/** Arranges content through /admin. Each name ends with `suffix`, which is unique to the test. */
-export function createEditorApi(token: string, suffix: string) {
-  const send = <Result>(method: string, path: string, body?: object) =>
-    sendRequest<Result>(method, `/admin${path}`, body, token);
+/** Arranges content through /admin. Each name ends with a `suffix` that is unique to this instance. */
+export function createEditorApi(request: APIRequestContext, token: string) {
+  const suffix = randomUUID().slice(0, 8);
+
+  async function sendRequest<Result>(method: string, path: string, data?: object) {
+    const headers = { Authorization: `Bearer ${token}` };
+    const response = await request.fetch(`${API_URL}/admin${path}`, {
+      method,
+      headers,
+      data,
+      failOnStatusCode: true,
+      maxRetries: 1,
+    });
+    return (response.status() === 204 ? undefined : await response.json()) as Result;
+  }
 
   return {
-    sendRequest: send,
+    suffix,
+    sendRequest,
 
     createSpot: (name: string, overrides: Partial<SpotFields> = {}) =>
-      send<Item<SpotFields>>('POST', '/spots', {
+      sendRequest<Item<SpotFields>>('POST', '/spots', {
         ...REMOTE_COORDINATES,
         name: createText(`${name} ${suffix}`),
         nameKana: '',
@@ -83,7 +85,7 @@ export function createEditorApi(token: string, suffix: string) {
       } satisfies SpotFields),
 
     createCourse: (title: string, stopSpotIds: string[], overrides: Partial<CourseFields> = {}) =>
-      send<Item<CourseFields>>('POST', '/courses', {
+      sendRequest<Item<CourseFields>>('POST', '/courses', {
         title: createText(`${title} ${suffix}`),
         description: createText(),
         stopSpotIds,
@@ -95,7 +97,7 @@ export function createEditorApi(token: string, suffix: string) {
       } satisfies CourseFields),
 
     createEvent: (title: string, overrides: Partial<EventFields> = {}) =>
-      send<Item<EventFields>>('POST', '/events', {
+      sendRequest<Item<EventFields>>('POST', '/events', {
         title: createText(`${title} ${suffix}`),
         startDate: getFutureDate(200),
         endDate: getFutureDate(200),
@@ -109,22 +111,22 @@ export function createEditorApi(token: string, suffix: string) {
 
     /** Reuses the overlay of a starter frame. */
     async createFrame(name: string, overrides: Partial<FrameFields> = {}) {
-      const { items } = await sendRequest<{ items: FrameFields[] }>('GET', '/frames');
-      const fields = { ...items[0], name: createText(`${name} ${suffix}`), published: false, ...overrides };
-      return send<Item<FrameFields>>('POST', '/frames', fields);
+      const starterFrame = await sendRequest<FrameFields>('GET', '/frames/cloud-walk');
+      const fields = { ...starterFrame, name: createText(`${name} ${suffix}`), published: false, ...overrides };
+      return sendRequest<Item<FrameFields>>('POST', '/frames', fields);
     },
 
-    getSpot: (id: string) => send<Item<SpotFields>>('GET', `/spots/${id}`),
-    getCourse: (id: string) => send<Item<CourseFields>>('GET', `/courses/${id}`),
+    getSpot: (id: string) => sendRequest<Item<SpotFields>>('GET', `/spots/${id}`),
+    getCourse: (id: string) => sendRequest<Item<CourseFields>>('GET', `/courses/${id}`),
 
     updateSpot: (spot: Item<SpotFields>, changes: Partial<SpotFields>) =>
-      send<Item<SpotFields>>('PUT', `/spots/${spot.id}`, { ...spot, ...changes }),
+      sendRequest<Item<SpotFields>>('PUT', `/spots/${spot.id}`, { ...spot, ...changes }),
 
     /** Retires every item whose name has the suffix, so that later tests do not see it. */
     async retireItems() {
       for (const collection of COLLECTIONS) {
-        const { items } = await send<{ items: { id: string }[] }>('GET', `/${collection}?search=${suffix}`);
-        for (const { id } of items) await send('POST', `/${collection}/${id}/retire`);
+        const { items } = await sendRequest<{ items: { id: string }[] }>('GET', `/${collection}?search=${suffix}`);
+        for (const { id } of items) await sendRequest('POST', `/${collection}/${id}/retire`);
       }
     },
   };

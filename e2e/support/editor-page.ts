@@ -35,9 +35,7 @@ export function createEditorPage(page: Page, language = 'en') {
     selectMenuItem,
     submitForm,
 
-    async openPath(path: string) {
-      await page.goto(`${API_URL}/editor${path}`);
-    },
+    openPath: (path: string) => page.goto(`${API_URL}/editor${path}`),
 
     async createSession(token: string) {
       const headers = { Authorization: `Bearer ${token}` };

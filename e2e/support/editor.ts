@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import { createEditorApi, createToken, type EditorApi } from './editor-api';
 import { createEditorPage, type EditorPage } from './editor-page';
 import { test as appTest, expect } from './fixtures';
@@ -28,15 +26,17 @@ type SecondPageFixtures = {
   visitor: PreviewApp & { page: Page };
 };
 
-export const test = appTest.extend<EditorFixtures & SecondPageFixtures, { administratorToken: string }>({
+/** Shared by the tests of one worker. */
+let administratorToken: string | undefined;
+
+export const test = appTest.extend<EditorFixtures & SecondPageFixtures>({
   viewport: DESKTOP_VIEWPORT,
 
-  administratorToken: [async ({}, provide) => provide(await createToken('admin@example.test')), { scope: 'worker' }],
+  suffix: ({ api }, provide) => provide(api.suffix),
 
-  suffix: ({}, provide) => provide(randomUUID().slice(0, 8)),
-
-  api: async ({ administratorToken, suffix }, provide) => {
-    const api = createEditorApi(administratorToken, suffix);
+  api: async ({ request }, provide) => {
+    administratorToken ??= await createToken('admin@example.test');
+    const api = createEditorApi(request, administratorToken);
     await provide(api);
     await api.retireItems();
   },
