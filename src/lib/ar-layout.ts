@@ -58,7 +58,8 @@ function allocateRow(table: ClearanceTable, degree: number): number {
  * The heading is not an input, so no target changes rows while the user pans.
  */
 export function layOutArTargets(query: ArQuery, { rowCount, fieldOfViewDegrees }: RowOptions): RowTarget[] {
-  const table = Array.from({ length: 360 }, () => new Array<number>(rowCount).fill(Math.ceil(fieldOfViewDegrees)));
+  const maxClearances = Array.from({ length: rowCount }, () => Math.ceil(fieldOfViewDegrees));
+  const table = Array.from({ length: 360 }, () => maxClearances.slice());
 
   return findTargetsInRange(query).map(({ item, distanceMeters, bearingDegrees }) => ({
     item,
