@@ -1,4 +1,4 @@
-import { openSavedLocation } from '@/components/favorite/saved-location-row';
+import { openSavedLocation } from '@/components/favorite/saved-location-navigation';
 import { openSpotDetail } from '@/components/spot/spot-navigation';
 import { type ArTarget, isSpot } from '@/lib/ar-layout';
 

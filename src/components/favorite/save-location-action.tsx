@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AddLocationSheet } from '@/components/favorite/add-location-sheet';
-import { openSavedLocation } from '@/components/favorite/saved-location-row';
+import { openSavedLocation } from '@/components/favorite/saved-location-navigation';
 import { ActionButton } from '@/components/ui/action-button';
 import { useLanguage } from '@/hooks/use-language';
 import { useSavedLocations } from '@/hooks/use-saved-locations';

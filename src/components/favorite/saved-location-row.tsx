@@ -1,5 +1,4 @@
 import { XStack } from '@tamagui/stacks';
-import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
@@ -7,13 +6,10 @@ import { useTranslation } from 'react-i18next';
 
 import { PinTile } from '@/components/favorite/pin-tile';
 import { RenameLocationSheet } from '@/components/favorite/rename-location-sheet';
+import { openSavedLocation } from '@/components/favorite/saved-location-navigation';
 import { SavedLocationSummary, type SavedLocationSummaryProps } from '@/components/favorite/saved-location-summary';
 import { SwipeableRow, type RowAction } from '@/components/ui/swipeable-row';
 import { useSavedLocationActions } from '@/hooks/use-saved-locations';
-
-export function openSavedLocation(savedLocationId: string): void {
-  router.push({ pathname: '/saved-locations/[savedLocationId]', params: { savedLocationId } });
-}
 
 export function SavedLocationRow({ location, headingDegrees }: SavedLocationSummaryProps): ReactElement {
   const { t } = useTranslation();
