@@ -20,10 +20,10 @@ export const frame: Catalog['frame'] = {
   permission: {
     undetermined: {
       title: '拍一张旅行纪念照',
-      message: '云路需要使用相机来拍摄带相框的照片。除非你主动分享，照片只会留在手机里。',
+      message: '云路需要使用相机来拍摄带相框的照片。除非您主动分享，照片只会留在手机里。',
     },
     denied: {
-      title: '相机权限已关闭',
+      title: '相机权限未开启',
       message: '要使用相框拍照，请在设置中允许云路使用相机。',
     },
   },
@@ -46,14 +46,14 @@ export const frame: Catalog['frame'] = {
     unavailableMessage: '请关闭正在使用相机的其他应用，或切换摄像头。',
   },
   photo: {
-    title: '你的照片',
+    title: '您的照片',
     imageLabel: '带相框的照片',
     retake: '重拍',
     save: '保存',
     saved: '已保存',
     savedMessage: '已保存到相册',
     openSettings: '设置',
-    saveDenied: '没有保存到相册的权限，你可以改为分享照片。',
+    saveDenied: '没有保存到相册的权限，您可以改为分享照片。',
     saveFailed: '保存失败，但照片还在。请检查存储空间后重试。',
     shareFailed: '分享失败，请重试。',
     loadFailed: '无法加载照片。',
@@ -65,10 +65,10 @@ export const frame: Catalog['frame'] = {
   },
   luckyTitle: '大吉！幸运一拍',
   fortune: {
-    luck: 'Mokumo 给你送来了好运。',
+    luck: 'Mokumo 给您送来了好运。',
     encounter: '美好的缘分就在前方。',
-    wish: '出云的众神已听到你的心愿。',
-    food: '今天你会有口福。',
+    wish: '出云的众神已听到您的心愿。',
+    food: '今天您会有口福。',
     detour: '绕一点小路，会遇见最美的风景。',
   },
 };
