@@ -17,7 +17,7 @@ export const previewFiles: FilesCapability = {
 
   getAvailableBytes: () => (previewControls.getState().isDiskFull ? 0 : AVAILABLE_BYTES),
 
-  downloadTemporaryFile: async (url, _name, signal) => {
+  downloadTemporaryFile: async ({ url, signal }) => {
     const { isAirplaneMode, isDiskFull } = previewControls.getState();
     if (isAirplaneMode) throw new Error(`Download of ${url} failed: isAirplaneMode is true`);
     if (isDiskFull) throw new Error(`Download of ${url} failed: isDiskFull is true`);

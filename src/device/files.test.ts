@@ -4,9 +4,14 @@ import { nativeFiles } from '@/device/files';
 
 // expo-file-system ships an in-memory mock of its native module, which jest-expo installs.
 const CONTENT = new Uint8Array([1, 2, 3]);
+const DOWNLOAD_OPTIONS = { signal: new AbortController().signal, onProgress: jest.fn() };
 
 function downloadPhoto() {
-  return nativeFiles.downloadTemporaryFile('https://example.test/media/a', 'a.webp', new AbortController().signal);
+  return nativeFiles.downloadTemporaryFile({
+    url: 'https://example.test/media/a',
+    name: 'a.webp',
+    ...DOWNLOAD_OPTIONS,
+  });
 }
 
 beforeEach(() => {
@@ -25,6 +30,12 @@ describe('nativeFiles', () => {
     const { bytes } = await downloadPhoto();
 
     expect(bytes).toEqual(CONTENT);
+  });
+
+  it('passes the abort signal and the progress listener to the download', async () => {
+    await downloadPhoto();
+
+    expect(jest.mocked(File.downloadFileAsync).mock.lastCall?.[2]).toMatchObject(DOWNLOAD_OPTIONS);
   });
 
   it('does not list a download that has not been stored', async () => {

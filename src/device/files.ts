@@ -3,15 +3,19 @@ import { Image } from 'expo-image';
 
 export type StoredFile = { name: string; uri: string };
 
+export type DownloadRequest = {
+  url: string;
+  name: string;
+  signal: AbortSignal;
+  /** Called whenever data arrives. */
+  onProgress: () => void;
+};
+
 /** Stored files are durable: unlike temporary files and the image cache, the system never evicts them. */
 export type FilesCapability = {
   listStoredFiles: () => StoredFile[];
   getAvailableBytes: () => number;
-  downloadTemporaryFile: (
-    url: string,
-    name: string,
-    signal: AbortSignal,
-  ) => Promise<{ uri: string; bytes: Uint8Array }>;
+  downloadTemporaryFile: (request: DownloadRequest) => Promise<{ uri: string; bytes: Uint8Array }>;
   /** Moves a temporary file into durable storage. */
   storeFile: (temporaryUri: string, name: string) => Promise<StoredFile>;
   /** Deletes a stored or temporary file. Does nothing when the file is missing. */
@@ -31,8 +35,12 @@ export const nativeFiles: FilesCapability = {
 
   getAvailableBytes: () => Paths.availableDiskSpace,
 
-  downloadTemporaryFile: async (url, name, signal) => {
-    const file = await File.downloadFileAsync(url, new File(Paths.cache, name), { idempotent: true, signal });
+  downloadTemporaryFile: async ({ url, name, signal, onProgress }) => {
+    const file = await File.downloadFileAsync(url, new File(Paths.cache, name), {
+      idempotent: true,
+      signal,
+      onProgress,
+    });
     return { uri: file.uri, bytes: await file.bytes() };
   },
 

@@ -25,19 +25,27 @@ export function createCoalescedTask(task: Task): Task {
   };
 }
 
-/** Runs `operation` with a signal that aborts after `timeoutMs`, or when `parentSignal` aborts. */
+/**
+ * Runs `operation` with a signal that aborts when `parentSignal` does, or `timeoutMs` after the start or the latest call
+ * of `restartTimer`.
+ */
 export async function runWithTimeout<Result>(
   timeoutMs: number,
-  operation: (signal: AbortSignal) => Promise<Result>,
+  operation: (signal: AbortSignal, restartTimer: () => void) => Promise<Result>,
   parentSignal?: AbortSignal,
 ): Promise<Result> {
   const controller = new AbortController();
   const abortOperation = (): void => controller.abort();
-  const timer = setTimeout(abortOperation, timeoutMs);
+  let timer = setTimeout(abortOperation, timeoutMs);
   parentSignal?.addEventListener('abort', abortOperation);
 
+  function restartTimer(): void {
+    clearTimeout(timer);
+    timer = setTimeout(abortOperation, timeoutMs);
+  }
+
   try {
-    return await operation(controller.signal);
+    return await operation(controller.signal, restartTimer);
   } finally {
     clearTimeout(timer);
     parentSignal?.removeEventListener('abort', abortOperation);

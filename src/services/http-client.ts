@@ -5,6 +5,7 @@ import { isRecord } from '@/lib/json';
 import { ApiError, ConnectionError } from '@/services/api-errors';
 import type { ErrorBody } from '@/services/api-types';
 
+/** The longest time that a request may receive no data. A catalog page can take longer in total on a slow network. */
 export const REQUEST_TIMEOUT_MS = 10_000;
 
 export type HttpRequest = {
@@ -42,11 +43,19 @@ function isApiResponse({ responseKey }: HttpRequest, { status, data }: AxiosResp
 export function createHttpClient(options: HttpClientOptions): HttpClient {
   const axiosInstance = create({ baseURL: options.baseUrl, adapter: options.adapter, validateStatus: null });
 
-  // axios's own timeout measures inactivity on iOS, so a slow response would never trigger it.
+  // axios's own timeout limits the total duration on Android, and only inactivity on iOS.
   function fetchResponse({ method, path, token, query, body }: HttpRequest): Promise<AxiosResponse<unknown>> {
     const headers = { 'Accept-Language': options.getLanguage(), Authorization: token && `Bearer ${token}` };
-    return runWithTimeout(REQUEST_TIMEOUT_MS, (signal) =>
-      axiosInstance.request({ method, url: path, params: query, data: body, headers, signal }),
+    return runWithTimeout(REQUEST_TIMEOUT_MS, (signal, restartTimer) =>
+      axiosInstance.request({
+        method,
+        url: path,
+        params: query,
+        data: body,
+        headers,
+        signal,
+        onDownloadProgress: restartTimer,
+      }),
     );
   }
 

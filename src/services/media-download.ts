@@ -2,6 +2,7 @@ import type { FilesCapability, StoredFile } from '@/device/files';
 import { runWithTimeout } from '@/lib/async-tasks';
 import { hasImageSignature, type MediaFile } from '@/lib/media-files';
 
+/** The longest time that a download may receive no data. */
 export const DOWNLOAD_TIMEOUT_MS = 60_000;
 const WORKER_COUNT = 4;
 
@@ -17,7 +18,8 @@ async function downloadMediaFile({ name, path }: MediaFile, options: DownloadOpt
   const { files, apiBaseUrl } = options;
   const { uri, bytes } = await runWithTimeout(
     DOWNLOAD_TIMEOUT_MS,
-    (signal) => files.downloadTemporaryFile(apiBaseUrl + path, name, signal),
+    (signal, restartTimer) =>
+      files.downloadTemporaryFile({ url: apiBaseUrl + path, name, signal, onProgress: restartTimer }),
     options.signal,
   );
 

@@ -1,6 +1,6 @@
 import { REQUEST_TIMEOUT_MS } from '@/services/http-client';
 import { createFakeApi } from '@test/fake-api';
-import { CAPTIVE_PORTAL_RESPONSE, SERVER_ERROR_RESPONSE } from '@test/fake-api/connection';
+import { CAPTIVE_PORTAL_RESPONSE, SERVER_ERROR_RESPONSE, SLOW_RESPONSE_DURATION_MS } from '@test/fake-api/connection';
 import { createCourse, createSpot, createText } from '@test/fixtures';
 import { getFavoriteIds, launchStores, syncStores, type LaunchedStores } from '@test/launch-stores';
 
@@ -40,6 +40,18 @@ describe('catalog sync', () => {
 
     expect(stores.catalog.getState().spots).toEqual(importedSpots);
     expect(api.requests.filter(({ path }) => path === '/spots')).toHaveLength(3);
+  });
+
+  it('completes a first sync whose data keeps arriving for longer than the timeout', async () => {
+    jest.useFakeTimers();
+    const api = createFakeApi({ spots: [shrine, castle] });
+    api.setNetworkBehavior('slow');
+    const stores = launchStores(api);
+
+    void stores.sync.getState().syncAll();
+    await jest.advanceTimersByTimeAsync(SLOW_RESPONSE_DURATION_MS);
+
+    expect(getSpotIds(stores)).toEqual(['shrine', 'castle']);
   });
 
   it('replaces an edited spot and keeps the identity of the others', async () => {

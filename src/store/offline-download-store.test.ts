@@ -1,5 +1,7 @@
+import type { DownloadRequest } from '@/device/files';
 import { DOWNLOAD_TIMEOUT_MS } from '@/services/media-download';
 import { createFakeApi } from '@test/fake-api';
+import { simulateSlowTransfer, SLOW_RESPONSE_DURATION_MS } from '@test/fake-api/connection';
 import { fetchImageContent, waitForAbort } from '@test/fakes/files';
 import { createFrame, createSpot } from '@test/fixtures';
 import { flushPromises, launchStores, syncStores, type LaunchedStores } from '@test/launch-stores';
@@ -26,7 +28,7 @@ function getStoredNames({ device }: LaunchedStores) {
     .sort();
 }
 
-function fetchExceptPhotoA(url: string) {
+function fetchExceptPhotoA({ url }: DownloadRequest) {
   return url.includes('/media/a') ? Promise.reject(new Error('Connection reset')) : fetchImageContent();
 }
 
@@ -97,7 +99,7 @@ describe('offline download', () => {
     expect(getStoredNames(stores)).toEqual([OVERLAY_FILE]);
   });
 
-  it('reports an interruption when downloads exceed their timeout', async () => {
+  it('reports an interruption when downloads receive no data until their timeout', async () => {
     const { stores, files, download } = await launchSyncedStores();
     jest.useFakeTimers();
     files.fetchContent = waitForAbort;
@@ -106,6 +108,17 @@ describe('offline download', () => {
     await jest.advanceTimersByTimeAsync(DOWNLOAD_TIMEOUT_MS);
 
     expect(stores.offlineDownload.getState().failure).toBe('interrupted');
+  });
+
+  it('stores photos whose data keeps arriving for longer than the timeout', async () => {
+    const { stores, files, download } = await launchSyncedStores();
+    jest.useFakeTimers();
+    files.fetchContent = ({ signal, onProgress }) => simulateSlowTransfer(signal, onProgress).then(fetchImageContent);
+
+    void download.startDownload();
+    await jest.advanceTimersByTimeAsync(SLOW_RESPONSE_DURATION_MS);
+
+    expect(getStoredNames(stores)).toEqual(ALL_FILES);
   });
 
   it('reports diskFull without downloading when the photos do not fit', async () => {

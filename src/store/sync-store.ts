@@ -15,7 +15,7 @@ type SyncState = {
   syncError: unknown;
   /** Syncs the catalog and the account. Never rejects; media downloads continue after it resolves. */
   syncAll: () => Promise<void>;
-  /** Syncs only when the device is offline, the latest sync failed or mutations are queued. */
+  /** Syncs only when the device is offline, a sync or the offline download failed, or mutations are queued. */
   retrySync: () => Promise<void>;
   /** Downloads the whole catalog again and drops cached images. Rejects, changing nothing, when the download fails. */
   clearCache: () => Promise<void>;
@@ -59,8 +59,12 @@ export function createSyncStore(dependencies: SyncStoreDependencies): SyncStore 
     }),
 
     retrySync: async () => {
-      const hasPendingMutations = userRecords.getState().pendingMutationCount > 0;
-      if (connection.getState().isOffline || get().syncError !== null || hasPendingMutations) await get().syncAll();
+      const needsRetry =
+        connection.getState().isOffline ||
+        get().syncError !== null ||
+        offlineDownload.getState().failure === 'interrupted' ||
+        userRecords.getState().pendingMutationCount > 0;
+      if (needsRetry) await get().syncAll();
     },
 
     clearCache: async () => {

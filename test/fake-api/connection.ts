@@ -3,6 +3,7 @@ import {
   CanceledError,
   type AxiosAdapter,
   type AxiosResponse,
+  type GenericAbortSignal,
   type InternalAxiosRequestConfig,
 } from 'axios';
 
@@ -10,9 +11,14 @@ import type { FakeRequest, FakeResponse } from './router';
 
 /**
  * What happens to a request. With `lostResponse` the server handles it, but its response never arrives. With `hang` it
- * stays open until the client aborts it. A `FakeResponse` is returned instead of the server's.
+ * stays open until the client aborts it. With `slow` its response arrives in chunks over `SLOW_RESPONSE_DURATION_MS`.
+ * A `FakeResponse` is returned instead of the server's.
  */
-export type NetworkBehavior = 'online' | 'offline' | 'timeout' | 'hang' | 'lostResponse' | FakeResponse;
+export type NetworkBehavior = 'online' | 'offline' | 'timeout' | 'hang' | 'slow' | 'lostResponse' | FakeResponse;
+
+export const SLOW_RESPONSE_DURATION_MS = 90_000;
+const CHUNK_INTERVAL_MS = 5000;
+const PROGRESS_EVENT = { loaded: 0, bytes: 0, lengthComputable: false };
 
 export const CAPTIVE_PORTAL_RESPONSE: FakeResponse = { status: 200, body: '<!doctype html><title>Hotel Wi-Fi</title>' };
 export const SERVER_ERROR_RESPONSE: FakeResponse = {
@@ -47,8 +53,17 @@ function serializeResponse(
   return { status, statusText: '', headers: {}, config, data: typeof body === 'string' ? body : JSON.stringify(body) };
 }
 
-function rejectOnAbort({ signal }: InternalAxiosRequestConfig): Promise<never> {
+export function rejectOnAbort(signal: GenericAbortSignal | undefined): Promise<never> {
   return new Promise((_resolve, reject) => void signal?.addEventListener?.('abort', () => reject(new CanceledError())));
+}
+
+/** Calls `onChunk` at intervals for `SLOW_RESPONSE_DURATION_MS`. Rejects when `signal` has aborted. */
+export async function simulateSlowTransfer(signal: GenericAbortSignal | undefined, onChunk: () => void): Promise<void> {
+  for (let elapsedMs = 0; elapsedMs < SLOW_RESPONSE_DURATION_MS; elapsedMs += CHUNK_INTERVAL_MS) {
+    await new Promise((resolve) => setTimeout(resolve, CHUNK_INTERVAL_MS));
+    if (signal?.aborted) throw new CanceledError();
+    onChunk();
+  }
 }
 
 export function createFakeConnection(handleRequest: (request: FakeRequest) => FakeResponse): FakeConnection {
@@ -64,12 +79,15 @@ export function createFakeConnection(handleRequest: (request: FakeRequest) => Fa
       requests.push(request);
 
       const behavior = getBehavior(request);
-      if (behavior === 'hang') return rejectOnAbort(config);
+      if (behavior === 'hang') return rejectOnAbort(config.signal);
       if (behavior === 'offline') throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
       if (behavior === 'timeout') throw new AxiosError('Timeout exceeded', AxiosError.ECONNABORTED, config);
 
       const response = serializeResponse(config, typeof behavior === 'object' ? behavior : handleRequest(request));
       await responseDelay;
+      if (behavior === 'slow') {
+        await simulateSlowTransfer(config.signal, () => config.onDownloadProgress?.(PROGRESS_EVENT));
+      }
       if (behavior === 'lostResponse') throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
       return response;
     },

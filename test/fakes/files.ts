@@ -1,4 +1,5 @@
-import type { FilesCapability } from '@/device/files';
+import type { DownloadRequest, FilesCapability } from '@/device/files';
+import { rejectOnAbort } from '@test/fake-api/connection';
 
 const STORAGE_URI = 'file:///documents/media/';
 const WEBP_CONTENT = 'RIFF....WEBP';
@@ -6,7 +7,7 @@ const WEBP_CONTENT = 'RIFF....WEBP';
 type FakeFiles = FilesCapability & {
   availableBytes: number;
   /** Resolves to the content of a download. Tests replace it to fail or delay downloads. */
-  fetchContent: (url: string, signal: AbortSignal) => Promise<string>;
+  fetchContent: (request: DownloadRequest) => Promise<string>;
   downloadedUrls: string[];
   deletedUris: string[];
   imageCacheClearCount: number;
@@ -17,10 +18,8 @@ export function fetchImageContent(): Promise<string> {
 }
 
 /** A download that never finishes, and rejects when it is aborted. */
-export function waitForAbort(_url: string, signal: AbortSignal): Promise<string> {
-  return new Promise((_resolve, reject) =>
-    signal.addEventListener('abort', () => reject(new Error('Download aborted'))),
-  );
+export function waitForAbort({ signal }: DownloadRequest): Promise<string> {
+  return rejectOnAbort(signal);
 }
 
 export function createFakeFiles(): FakeFiles {
@@ -35,11 +34,11 @@ export function createFakeFiles(): FakeFiles {
 
     listStoredFiles: () => [...storedUris].map((uri) => ({ name: uri.slice(STORAGE_URI.length), uri })),
     getAvailableBytes: () => files.availableBytes,
-    downloadTemporaryFile: async (url, name, signal) => {
-      const content = await files.fetchContent(url, signal);
+    downloadTemporaryFile: async (request) => {
+      const content = await files.fetchContent(request);
       if (files.availableBytes < content.length) throw new Error('ENOSPC: no space left on device');
-      files.downloadedUrls.push(url);
-      return { uri: `file:///cache/${name}`, bytes: new TextEncoder().encode(content) };
+      files.downloadedUrls.push(request.url);
+      return { uri: `file:///cache/${request.name}`, bytes: new TextEncoder().encode(content) };
     },
     storeFile: (_temporaryUri, name) => {
       storedUris.add(STORAGE_URI + name);

@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
+import type { DownloadRequest } from '@/device/files';
 import { SYNC_RETRY_INTERVAL_MS } from '@/hooks/use-sync';
 import { REQUEST_TIMEOUT_MS } from '@/services/http-client';
 import { setAppState } from '@test/app-state';
@@ -22,6 +23,10 @@ async function restartWithNetwork(behavior: NetworkBehavior, initialUrl = '/sear
 
 function renderDownloadScreen() {
   return renderApp({ api: createFakeApi({ spots }), initialUrl: DOWNLOAD_URL });
+}
+
+function fetchOnlyListImages(request: DownloadRequest) {
+  return request.url.endsWith('size=list') ? fetchImageContent() : waitForAbort(request);
 }
 
 function getMediaUris() {
@@ -142,8 +147,7 @@ describe('Download for offline', () => {
 
   it('reports a half-finished download as interrupted after a restart in airplane mode', async () => {
     const { api, device } = await renderDownloadScreen();
-    device.files.fetchContent = (url, signal) =>
-      url.endsWith('size=list') ? fetchImageContent() : waitForAbort(url, signal);
+    device.files.fetchContent = fetchOnlyListImages;
     await pressControl('button', /^Download/);
     api.setNetworkBehavior('offline');
 
@@ -163,6 +167,31 @@ describe('Download for offline', () => {
     await pressControl('button', 'Resume');
 
     expect(screen.getByText('Downloaded')).toBeOnTheScreen();
+  });
+
+  it('completes an interrupted download without a network event', async () => {
+    const { device } = await renderDownloadScreen();
+    device.files.fetchContent = () => Promise.reject(new Error('Connection reset'));
+    await pressControl('button', /^Download/);
+    device.files.fetchContent = fetchImageContent;
+
+    await advanceTime(SYNC_RETRY_INTERVAL_MS);
+
+    expect(screen.getByText('Downloaded')).toBeOnTheScreen();
+  });
+
+  it.each([
+    [true, 0],
+    [false, spots.length],
+  ])('given a confirmation of %s for Cancel at 50 percent, keeps %i files', async (isConfirmed, expectedCount) => {
+    const { device } = await renderDownloadScreen();
+    device.files.fetchContent = fetchOnlyListImages;
+    device.dialogs.confirmAction.mockResolvedValue(isConfirmed);
+    await pressControl('button', /^Download/);
+
+    await pressControl('button', 'Cancel');
+
+    expect(device.files.listStoredFiles()).toHaveLength(expectedCount);
   });
 
   it('explains a full disk', async () => {

@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
+import { useConfirmedAction } from '@/hooks/use-confirmed-action';
 import {
   useOfflineDownloadBytes,
   useOfflineDownloadPercent,
@@ -23,6 +24,7 @@ export function OfflineDownloadControls({ buttonVariant }: { buttonVariant: 'pri
   const status = useOfflineDownloadStatus();
   const percent = useOfflineDownloadPercent();
   const totalBytes = useOfflineDownloadBytes();
+  const removal = useConfirmedAction('offline.remove', removeDownload);
   const size = totalBytes === null ? null : formatMegabytes(totalBytes);
 
   if (status === 'off') {
@@ -62,7 +64,7 @@ export function OfflineDownloadControls({ buttonVariant }: { buttonVariant: 'pri
             variant="secondary"
             flex={1}
             minHeight={48}
-            onPress={() => void removeDownload()}
+            onPress={percent > 0 ? removal.startAction : () => void removeDownload()}
           />
           <Button {...nextAction} variant={buttonVariant} flex={1} minHeight={48} />
         </XStack>
