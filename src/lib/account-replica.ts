@@ -1,11 +1,12 @@
 import {
   applyMutation,
   EMPTY_RECORDS,
+  isDuplicateLocation,
   MAX_SAVED_LOCATION_COUNT,
   type Mutation,
   type UserRecords,
 } from '@/lib/user-records';
-import type { SavedLocation } from '@/services/api-types';
+import type { SavedLocation, SavedLocationMergeResult } from '@/services/api-types';
 
 /** The device's copy of one account's records, with the changes that the server does not have. */
 export type AccountReplica = {
@@ -50,7 +51,7 @@ export function enqueueMutation(replica: AccountReplica, mutation: Mutation): Ac
 export function acknowledgeMutation(
   replica: AccountReplica,
   mutation: Mutation,
-  rejectedIds: string[],
+  rejectedIds: string[] = [],
 ): AccountReplica {
   const locations = getMutationLocations(mutation);
   const affectedIds = mutation.type === 'deleteSavedLocation' ? [mutation.id] : getLocationIds(locations);
@@ -64,6 +65,40 @@ export function acknowledgeMutation(
       ...locations.filter(({ id }) => rejectedIds.includes(id)),
     ],
   };
+}
+
+function replaceLocationId(replica: AccountReplica, localId: string, accountId: string): AccountReplica {
+  function replaceId<Item extends { id: string }>(item: Item): Item {
+    return item.id === localId ? { ...item, id: accountId } : item;
+  }
+
+  return {
+    ...replica,
+    syncedRecords: { ...replica.syncedRecords, savedLocations: replica.syncedRecords.savedLocations.map(replaceId) },
+    pendingMutations: replica.pendingMutations.map((mutation) => {
+      if (mutation.type === 'putSavedLocation') return { ...mutation, location: replaceId(mutation.location) };
+      return mutation.type === 'deleteSavedLocation' ? replaceId(mutation) : mutation;
+    }),
+  };
+}
+
+/**
+ * Acknowledges a merge of saved locations. A location that the server skipped as a duplicate takes the ID of the
+ * account's copy, so that renaming or deleting it applies to that copy.
+ */
+export function acknowledgeMerge(
+  replica: AccountReplica,
+  mutation: Mutation,
+  { items: accountLocations, rejectedIds }: SavedLocationMergeResult,
+): AccountReplica {
+  let result = acknowledgeMutation(replica, mutation, rejectedIds);
+  const serverIds = getLocationIds([...replica.syncedRecords.savedLocations, ...accountLocations]);
+
+  for (const skippedLocation of excludeIds(result.syncedRecords.savedLocations, serverIds)) {
+    const accountCopy = accountLocations.find((location) => isDuplicateLocation(location, skippedLocation));
+    if (accountCopy) result = replaceLocationId(result, skippedLocation.id, accountCopy.id);
+  }
+  return result;
 }
 
 /** Removes `mutation` from the queue after a permanent rejection. Its saved locations stay on the device. */

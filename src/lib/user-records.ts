@@ -20,7 +20,7 @@ export function hasSameCoordinates(first: Pick<SavedLocation, 'lat' | 'lng'>, se
   return first.lat.toFixed(5) === second.lat.toFixed(5) && first.lng.toFixed(5) === second.lng.toFixed(5);
 }
 
-function isDuplicateLocation(first: SavedLocation, second: SavedLocation): boolean {
+export function isDuplicateLocation(first: SavedLocation, second: SavedLocation): boolean {
   return first.id === second.id || (first.label === second.label && hasSameCoordinates(first, second));
 }
 

@@ -1,4 +1,5 @@
 import {
+  acknowledgeMerge,
   acknowledgeMutation,
   getLocationIds,
   getMutationLocations,
@@ -20,27 +21,31 @@ export type ReplicaContext = {
   onRejection: (error: ApiError) => void;
 };
 
-/** Resolves to the IDs of the saved locations that exceeded the account's limit. */
-async function sendMutation(api: ApiClient, mutation: Mutation): Promise<string[]> {
+/** Sends `mutation`, and removes it from the queue once the server has accepted it. */
+async function sendMutation({ api, updateReplica }: ReplicaContext, mutation: Mutation): Promise<void> {
   switch (mutation.type) {
     case 'putFavorite':
       await api.putFavorite(mutation.favorite.spotId);
-      return [];
+      break;
     case 'deleteFavorite':
       await api.deleteFavorite(mutation.spotId);
-      return [];
+      break;
     case 'mergeFavorites':
       await api.mergeFavorites(mutation.favorites);
-      return [];
+      break;
     case 'putSavedLocation':
       await api.putSavedLocation(mutation.location);
-      return [];
+      break;
     case 'deleteSavedLocation':
       await api.deleteSavedLocation(mutation.id);
-      return [];
-    case 'mergeSavedLocations':
-      return (await api.mergeSavedLocations(mutation.locations)).rejectedIds;
+      break;
+    case 'mergeSavedLocations': {
+      const mergeResult = await api.mergeSavedLocations(mutation.locations);
+      updateReplica((replica) => acknowledgeMerge(replica, mutation, mergeResult));
+      return;
+    }
   }
+  updateReplica((replica) => acknowledgeMutation(replica, mutation));
 }
 
 function isRetryOfRejection(replica: AccountReplica, mutation: Mutation): boolean {
@@ -59,8 +64,7 @@ export async function replayMutationQueue(context: ReplicaContext): Promise<void
     if (!replica || !mutation) return;
 
     try {
-      const rejectedIds = await sendMutation(context.api, mutation);
-      context.updateReplica((current) => acknowledgeMutation(current, mutation, rejectedIds));
+      await sendMutation(context, mutation);
     } catch (error) {
       if (!isPermanentRejection(error)) throw error;
       context.updateReplica((current) => rejectMutation(current, mutation));

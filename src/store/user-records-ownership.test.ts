@@ -81,6 +81,39 @@ describe('merge on sign-in', () => {
   });
 });
 
+describe.each(['/saved-locations/merge', '/saved-locations'])(
+  'a duplicate of a saved location in the account, when the connection is lost at %s',
+  (failingPath) => {
+    async function interruptMerge() {
+      const { api, stores, records } = launchAnonymous();
+      api.getAccount(EMAIL).savedLocations = [hotel];
+      records.putSavedLocation({ ...hotel, id: crypto.randomUUID() });
+      api.setNetworkBehavior(({ path }) => (path === failingPath ? 'offline' : 'online'));
+      await signIn(stores, api);
+      api.setNetworkBehavior('offline');
+      return { api, stores, records: stores.userRecords.getState() };
+    }
+
+    it('renames the account’s location after an offline rename', async () => {
+      const { api, stores, records } = await interruptMerge();
+      records.savedLocations.forEach((location) => records.putSavedLocation({ ...location, label: 'Ryokan' }));
+
+      await syncStores(launchStores(api.createConnection(), stores.device));
+
+      expect(api.getAccount(EMAIL).savedLocations).toEqual([{ ...hotel, label: 'Ryokan' }]);
+    });
+
+    it('deletes the account’s location after an offline deletion', async () => {
+      const { api, stores, records } = await interruptMerge();
+      records.savedLocations.forEach(({ id }) => records.deleteSavedLocation(id));
+
+      await syncStores(launchStores(api.createConnection(), stores.device));
+
+      expect(api.getAccount(EMAIL).savedLocations).toEqual([]);
+    });
+  },
+);
+
 describe('sign-out', () => {
   it('removes the synced records from storage', async () => {
     const { api, stores, records } = launchAnonymous();
