@@ -3,13 +3,16 @@ import { isRecord } from '@/lib/json';
 import type { CatalogItem, CollectionName } from '@/services/api-types';
 import { createPersistedValue, type PersistedValue } from '@/services/persisted-value';
 
-/** Increment when a catalog item gains a field: devices then discard their cache and download it again. */
+/**
+ * A user who updates the app while offline must keep the guide. When an item gains a field, the migration to the next
+ * version gives cached items a default for it and invalidates the cursor, so that the next sync downloads its values.
+ */
 const CATALOG_CACHE_VERSION = 1;
 
 /** The items and their cursor are written as one value, so they cannot disagree. */
 export type CollectionSnapshot<Name extends CollectionName> = { cursor: string; items: CatalogItem<Name>[] };
 
-// Checks only the outline: a per-field check would cost more than parsing the JSON.
+// Checks only the structure: a per-field check would cost more than parsing the JSON.
 function isCollectionSnapshot<Name extends CollectionName>(value: unknown): value is CollectionSnapshot<Name> {
   return (
     isRecord(value) &&

@@ -11,7 +11,10 @@ export type PersistedValue<Value> = {
 type PersistedValueOptions<Value> = {
   storage: StorageCapability;
   key: string;
-  /** Schema version of `Value`. Increasing it requires a tested migration from the previous version. */
+  /**
+   * Schema version of `Value`. Increasing it requires a migration from every released version, because `read` treats
+   * any other version as unreadable. See "Changing a stored format" in docs/offline.md.
+   */
   version: number;
   isValid: (value: unknown) => value is Value;
 };
