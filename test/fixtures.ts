@@ -1,6 +1,21 @@
-import type { Course, Frame, GuideEvent, LocalizedText, SavedLocation, Spot } from '@/services/api-types';
+import type {
+  Course,
+  Frame,
+  GuideEvent,
+  LocalizedText,
+  SavedLocation,
+  SocialProvider,
+  Spot,
+} from '@/services/api-types';
 
 const UPDATED_AT = '2027-01-01T00:00:00.000Z';
+
+export const SOCIAL_PROVIDER: SocialProvider = {
+  name: 'Example',
+  authorizationEndpoint: 'https://example.test/authorize',
+  clientId: 'app',
+  scopes: [],
+};
 
 /** Languages that are not given are missing. */
 export function createText(translations: Partial<LocalizedText> = {}): LocalizedText {

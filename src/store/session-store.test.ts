@@ -1,12 +1,6 @@
 import { createFakeApi } from '@test/fake-api';
+import { SOCIAL_PROVIDER } from '@test/fixtures';
 import { EMAIL, flushPromises, launchStores, OTHER_EMAIL, signIn, syncStores } from '@test/launch-stores';
-
-const PROVIDER = {
-  name: 'Example',
-  authorizationEndpoint: 'https://example.test/authorize',
-  clientId: 'app',
-  scopes: [],
-};
 
 async function launchSignedIn() {
   const api = createFakeApi();
@@ -125,7 +119,7 @@ describe('signOut', () => {
     expect(stores.device.secureStorage.items.size).toBe(0);
   });
 
-  it("withdraws the offer to undo one of the user's changes", async () => {
+  it('dismisses a toast with Undo', async () => {
     const { stores } = await launchSignedIn();
     stores.toast.getState().showToast({ message: 'Deleted', action: { label: 'Undo', onPress: jest.fn() } });
 
@@ -175,7 +169,7 @@ describe('connectSocialAccount', () => {
   it('sends the code and the PKCE verifier to the server', async () => {
     const { api, stores } = await launchSignedIn();
 
-    await stores.session.getState().connectSocialAccount(PROVIDER);
+    await stores.session.getState().connectSocialAccount(SOCIAL_PROVIDER);
 
     expect(api.requests.at(-1)?.body).toMatchObject({ code: 'authorization-code', codeVerifier: 'code-verifier' });
   });
@@ -184,7 +178,7 @@ describe('connectSocialAccount', () => {
     const { stores } = await launchSignedIn();
     stores.device.socialAuth.requestAuthorization.mockResolvedValue(null);
 
-    await stores.session.getState().connectSocialAccount(PROVIDER);
+    await stores.session.getState().connectSocialAccount(SOCIAL_PROVIDER);
 
     expect(stores.session.getState().session?.user.socialLinked).toBe(false);
   });

@@ -80,7 +80,7 @@ export function createSessionStore(dependencies: SessionStoreDependencies): Sess
       },
 
       signOut: () => {
-        // Signing out must work offline. The device forgets the token either way, and the server expires it.
+        // Signing out must work offline. The device deletes the token either way, and the server expires it.
         getApi()
           .revokeToken()
           .catch(() => undefined);

@@ -1,21 +1,17 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import type * as Linking from 'expo-linking';
 import { router } from 'expo-router';
+import { Keyboard } from 'react-native';
 
 import { createFakeApi, type FakeApiContent } from '@test/fake-api';
 import { SERVER_ERROR_RESPONSE } from '@test/fake-api/connection';
 import { createFakeDevice } from '@test/fake-device';
+import { SOCIAL_PROVIDER } from '@test/fixtures';
 import { EMAIL, launchStores, signIn } from '@test/launch-stores';
 import { advanceTime, pressControl, renderApp } from '@test/render-app';
 import { CASTLE, MUSEUM, SPOTS } from '@test/spot-fixtures';
 
 const CASTLE_URL = '/spots/matsue-castle';
-const socialProvider = {
-  name: 'Example',
-  authorizationEndpoint: 'https://example.test/authorize',
-  clientId: 'app',
-  scopes: [],
-};
 
 const linkListenerSpy = jest.spyOn(jest.requireMock<typeof Linking>('expo-linking'), 'addEventListener');
 
@@ -58,6 +54,15 @@ describe('sign-in', () => {
     await submitEmail('visitor@example');
 
     expect(screen.getByText('Enter an address like name@example.com.')).toBeOnTheScreen();
+  });
+
+  it('dismisses the keyboard when a valid address is submitted', async () => {
+    await renderApp({ initialUrl: '/sign-in' });
+    const dismissSpy = jest.spyOn(Keyboard, 'dismiss').mockClear();
+
+    await submitEmail();
+
+    expect(dismissSpy).toHaveBeenCalled();
   });
 
   it('shows "needs connection" and keeps the address after a network failure', async () => {
@@ -214,7 +219,7 @@ describe('social network', () => {
     [['Connect Example'], 'Connected'],
     [['Connect Example', 'Disconnect'], 'Not connected'],
   ])('after %j shows %s', async (buttonLabels, expectedStatus) => {
-    await renderSignedIn('/settings', { socialProvider });
+    await renderSignedIn('/settings', { socialProvider: SOCIAL_PROVIDER });
 
     for (const label of buttonLabels) {
       await pressControl('button', /Social network/);
@@ -228,7 +233,7 @@ describe('social network', () => {
     ['kumoji://oauth-callback?code=abc&state=def', '/settings'],
     ['kumoji://settings/about', '/settings/about'],
   ])('given the deep link %s in Settings, shows %s', async (url, expectedPathname) => {
-    const { getPathname } = await renderSignedIn('/settings', { socialProvider });
+    const { getPathname } = await renderSignedIn('/settings', { socialProvider: SOCIAL_PROVIDER });
 
     await act(() => linkListenerSpy.mock.calls.forEach(([, listener]) => listener({ url })));
     await advanceTime(0);

@@ -3,6 +3,7 @@ import { router, useNavigation } from 'expo-router';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { SignInLayout } from '@/components/account/sign-in-layout';
 import { Button, TextButton } from '@/components/ui/button';
@@ -41,6 +42,8 @@ export function EmailScreen({ likeTarget }: { likeTarget: LikeTarget | null }): 
     setErrorMessage(email === null ? t('account.email.invalid') : null);
     if (email === null) return;
 
+    // KeyboardAvoidingView ignores a keyboard that was visible before it mounted, so the code step must show it anew.
+    Keyboard.dismiss();
     runRequest(async () => {
       await session.getState().requestSignInCode(email);
       if (navigation.isFocused()) router.push({ pathname: '/sign-in/code', params: { email, ...likeTarget } });
