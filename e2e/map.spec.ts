@@ -6,7 +6,7 @@ function getPin(page: Page) {
   return page.getByTestId('map-container').getByRole('button', { name: 'Inasa Beach', exact: true });
 }
 
-/** Moves two fingers, centred on the screen, from `startGap` to `endGap` pixels apart. */
+/** Moves two fingers, centered on the screen, from `startGap` to `endGap` pixels apart. */
 async function pinchMap(page: Page, startGap: number, endGap: number) {
   const stepCount = 12;
   const session = await page.context().newCDPSession(page);

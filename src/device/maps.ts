@@ -38,7 +38,7 @@ export type MapContent = {
   pins?: MapPin[];
   stops?: MapStop[];
   route?: MapRoute;
-  /** One view, drawn above the pins, whose bottom centre points at `coordinates`. */
+  /** One view, drawn above the pins, whose bottom center points at `coordinates`. */
   marker?: { coordinates: Coordinates; size: Size; element: ReactElement };
   userPosition?: Coordinates | null;
   onSpotPress?: (spotId: string) => void;

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import type { PermissionCapability, PermissionStatus } from '@/device/permission';
 import { useIsScreenActive } from '@/hooks/use-is-screen-active';
 
-export type Permission = { status: PermissionStatus | 'checking'; requestPermission: () => Promise<PermissionStatus> };
+type Permission = { status: PermissionStatus | 'checking'; requestPermission: () => Promise<PermissionStatus> };
 
 /** Reads a permission without prompting, and again whenever the user returns, possibly from the system settings. */
 export function usePermission(capability: PermissionCapability): Permission {

@@ -1,5 +1,6 @@
 import { type ComponentRef, type RefObject, useRef, useState } from 'react';
 import type { NativeScrollEvent, ScrollView } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 type SectionScroll<Section> = {
   scrollRef: RefObject<ComponentRef<typeof ScrollView> | null>;
@@ -17,6 +18,7 @@ const OFFSET_TOLERANCE = 2;
 /** Links a row of tabs to the sections of one scroll view, in both directions. */
 export function useSectionScroll<Section>(sections: readonly Section[]): SectionScroll<Section> {
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const isMotionReduced = useReducedMotion();
   const offsetsRef = useRef(new Map<Section, number>());
   const [activeSection, setActiveSection] = useState<Section | null>(null);
   // The last sections may be too short to reach the top, so a tapped tab stays selected until the user scrolls up.
@@ -26,7 +28,7 @@ export function useSectionScroll<Section>(sections: readonly Section[]): Section
   function scrollToSection(section: Section): void {
     tappedSectionRef.current = section;
     setActiveSection((current) => current && section);
-    scrollRef.current?.scrollTo({ y: offsetsRef.current.get(section) });
+    scrollRef.current?.scrollTo({ y: offsetsRef.current.get(section), animated: !isMotionReduced });
   }
 
   function handleScroll({ contentOffset: { y: offset } }: NativeScrollEvent): void {

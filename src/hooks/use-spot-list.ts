@@ -10,9 +10,8 @@ import { createSpotSections, filterSpots, type SpotFilters, type SpotSection, ty
 import { createSearchIndex, searchSpots } from '@/lib/spot-search';
 import type { Spot } from '@/services/api-types';
 
-/** Returns all spots, most liked first. */
-export function useRankedSpots(): Spot[] {
-  const spots = useSpots();
+/** Returns `spots`, most liked first. */
+export function useRankedSpots(spots: Spot[]): Spot[] {
   const language = useLanguage();
   const getLikeCount = useLikeCountGetter('spot');
   return sortByLikeCount(spots, { language, getLikeCount, getName: (spot) => spot.name });
@@ -20,7 +19,7 @@ export function useRankedSpots(): Spot[] {
 
 /** Returns the filtered spots in the sections of `sort`. */
 export function useSpotSections(sort: SpotSort, filters: SpotFilters): SpotSection[] {
-  const rankedSpots = useRankedSpots();
+  const rankedSpots = useRankedSpots(useSpots());
   const listOrigin = useListOrigin();
   // The list depends on the clock and the position only while a filter or sort uses them.
   const openAt = useStore(useStores().clock, (state) => (filters.isOpenNowOnly ? state.japanTime : null));

@@ -22,6 +22,8 @@ type SpotSearch = {
   isMapVisible: boolean;
   toggleMap: () => void;
   sections: SpotSection[];
+  /** Identifies the query, sort and filters that `sections` was computed for. */
+  resultKey: string;
 };
 
 /** The search screen's state and results. The list filters by city under Area, and by genre under the other sorts. */
@@ -36,7 +38,11 @@ export function useSpotSearch({ initialSort, initialFilters, isMapInitiallyVisib
     setSelectedSort(status === 'available' || status === 'locating' ? 'nearby' : 'area');
   }
   const sort = selectedSort ?? 'area';
-  const sections = useSearchedSections(useSpotSections(sort, filters), useDeferredValue(query));
+  const deferredQuery = useDeferredValue(query);
+  // Clustering depends on the order of the pins, so the map must not follow the order by distance.
+  const resultSort = isMapVisible ? 'mostLiked' : sort;
+  const sections = useSearchedSections(useSpotSections(resultSort, filters), deferredQuery);
+  const resultKey = JSON.stringify([deferredQuery, sort, filters]);
 
   function updateFilters(changes: Partial<SpotFilters>): void {
     setFilters({ ...filters, ...changes });
@@ -59,5 +65,17 @@ export function useSpotSearch({ initialSort, initialFilters, isMapInitiallyVisib
     setFilters(NO_SPOT_FILTERS);
   }
 
-  return { query, setQuery, sort, selectSort, filters, updateFilters, clearSearch, isMapVisible, toggleMap, sections };
+  return {
+    query,
+    setQuery,
+    sort,
+    selectSort,
+    filters,
+    updateFilters,
+    clearSearch,
+    isMapVisible,
+    toggleMap,
+    sections,
+    resultKey,
+  };
 }

@@ -7,6 +7,7 @@ import { useLanguage } from '@/hooks/use-language';
 import { useStores } from '@/hooks/use-stores';
 import { findActiveClosure } from '@/lib/closures';
 import { formatDate } from '@/lib/format';
+import { isSameYear } from '@/lib/japan-date';
 import { getOpeningStatus } from '@/lib/opening-hours';
 import type { Closure, Spot } from '@/services/api-types';
 
@@ -38,8 +39,8 @@ export function useFormatClosure(): (closure: Closure) => string {
     const start = formatDate(startDate, 'monthDay', language);
     if (endDate === null) return t('spot.closure.openEnded', { start });
     if (endDate === startDate) return start;
-    const isSameYear = endDate.slice(0, 4) === startDate.slice(0, 4);
-    return t('common.range', { start, end: formatDate(endDate, isSameYear ? 'monthDay' : 'yearMonthDay', language) });
+    const endStyle = isSameYear(startDate, endDate) ? 'monthDay' : 'yearMonthDay';
+    return t('common.range', { start, end: formatDate(endDate, endStyle, language) });
   }
 
   return (closure) => `${t(`spot.closure.${closure.reason}`)} · ${formatPeriod(closure)}`;

@@ -8,7 +8,7 @@ const MAX_ARRIVAL_ACCURACY_METERS = 50;
 
 export type StopOutcome = 'reached' | 'skipped';
 
-export type StopResult = { stopIndex: number; outcome: StopOutcome; recordedAtMs: number };
+type StopResult = { stopIndex: number; outcome: StopOutcome; recordedAtMs: number };
 
 export type CourseWalk = {
   /** A copy taken at the start, so that editing or retiring the course does not affect the walk. */

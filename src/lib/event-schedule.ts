@@ -1,5 +1,5 @@
 import { formatDate } from '@/lib/format';
-import { addDays } from '@/lib/japan-date';
+import { addDays, isSameYear } from '@/lib/japan-date';
 import type { City, GuideEvent, Language } from '@/services/api-types';
 
 // Dates are `YYYY-MM-DD` and months are `YYYY-MM`, both in Japan, so they compare as strings.
@@ -23,10 +23,6 @@ function getNextMonth(month: string): string {
 
 function overlapsMonth({ startDate, endDate }: EventDates, month: string): boolean {
   return getMonth(startDate) <= month && month <= getMonth(endDate);
-}
-
-export function isSameYear(firstDate: string, secondDate: string): boolean {
-  return firstDate.startsWith(secondDate.slice(0, 'YYYY'.length));
 }
 
 export function isEventOngoing({ startDate, endDate }: EventDates, today: string): boolean {

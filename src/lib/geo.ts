@@ -48,7 +48,7 @@ export function sortByDistance<Item extends Coordinates>(items: readonly Item[],
 
 const COMPASS_POINTS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'] as const;
 
-export type CompassPoint = (typeof COMPASS_POINTS)[number];
+type CompassPoint = (typeof COMPASS_POINTS)[number];
 
 /** Returns the nearest of the eight compass points. */
 export function getCompassPoint(bearingDegrees: number): CompassPoint {

@@ -34,3 +34,8 @@ export function addDays(date: string, dayCount: number): string {
 export function getWeekday(date: string): number {
   return dayjs.utc(date).day();
 }
+
+/** Compares two `YYYY-MM-DD` dates or `YYYY-MM` months. */
+export function isSameYear(firstDate: string, secondDate: string): boolean {
+  return firstDate.startsWith(secondDate.slice(0, 'YYYY'.length));
+}

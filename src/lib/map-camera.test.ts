@@ -56,7 +56,7 @@ describe('fitCamera', () => {
     expect(getZoom(result.metersPerPoint)).toBeCloseTo(15);
   });
 
-  it('centres the target between the insets', () => {
+  it('centers the target between the insets', () => {
     const result = fitCamera({ coordinates: [IZUMO], maxZoom: 15 }, viewport, { top: 100, bottom: 300 });
 
     expect(toScreenPoint(projectCoordinates(IZUMO), result, viewport).y).toBeCloseTo(300);
@@ -89,7 +89,7 @@ describe('getScaleBar', () => {
     [1, { distanceMeters: 50, width: 50 }],
     [4, { distanceMeters: 200, width: 50 }],
     [200, { distanceMeters: 10_000, width: 50 }],
-  ])('at %d metres per point returns %j', (metersPerPoint, expected) => {
+  ])('at %d meters per point returns %j', (metersPerPoint, expected) => {
     expect(getScaleBar(metersPerPoint)).toEqual(expected);
   });
 });

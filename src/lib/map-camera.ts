@@ -12,7 +12,7 @@ import {
 } from '@/lib/map-projection';
 
 /**
- * The map-plane point at the centre of the viewport, and the scale. Interpolating the three fields linearly
+ * The map-plane point at the center of the viewport, and the scale. Interpolating the three fields linearly
  * zooms around a fixed screen point, which interpolating a zoom level would not.
  */
 export type MapCamera = Point & { metersPerPoint: number };
@@ -78,7 +78,7 @@ export function isRedrawDue(camera: MapCamera, drawnCamera: MapCamera): boolean 
   return offset > OVERSCAN / 2 || scale < REDRAW_SCALE_RANGE.min || scale > REDRAW_SCALE_RANGE.max;
 }
 
-/** Returns the camera that centres `target` in the part of the viewport that `insets` leave uncovered. */
+/** Returns the camera that centers `target` in the part of the viewport that `insets` leave uncovered. */
 export function fitCamera(target: CameraTarget, viewport: Size, insets: MapInsets): MapCamera {
   const { left, top, right, bottom } = getBounds(target.coordinates.map(projectCoordinates));
   const availableWidth = Math.max(1, viewport.width - 2 * (target.sidePadding ?? FIT_PADDING));

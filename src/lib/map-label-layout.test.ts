@@ -28,7 +28,7 @@ describe('layOutLabels', () => {
     expect(result?.label?.side).toBe('left');
   });
 
-  it('moves an area label below a cluster at its centre', () => {
+  it('moves an area label below a cluster at its center', () => {
     const anchors = [createAnchor(200, 400, 'Matsue', 0), createAnchor(200, 400, '')];
 
     const [result] = layOutLabels(anchors, VISIBLE_BOUNDS, []);

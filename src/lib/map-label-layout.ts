@@ -1,7 +1,7 @@
 import { containsPoint, getBoundsAround, hasOverlap, type Bounds, type Point, type Size } from '@/lib/map-projection';
 import { estimateTextWidth } from '@/lib/text-width';
 
-export type LabelSide = 'center' | 'right' | 'left' | 'below' | 'above';
+type LabelSide = 'center' | 'right' | 'left' | 'below' | 'above';
 
 /** A round symbol on the screen. A `radius` of 0 stands for an area, such as a city, that has only a label. */
 export type LabelAnchor = { screenPoint: Point; radius: number; text: string };
@@ -18,7 +18,7 @@ const MAX_LABEL_WIDTH = 126;
 const LABEL_GAP = 3;
 const LABEL_PADDING = 6;
 
-/** An area's label moves outward by these distances until it clears the clusters at its centre. */
+/** An area's label moves outward by these distances until it clears the clusters at its center. */
 const AREA_LABEL_DISTANCES = [8, 18, 28];
 
 const SIDE_DIRECTIONS: Record<LabelSide, Point> = {

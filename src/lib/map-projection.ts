@@ -1,6 +1,6 @@
 import { RADIANS_PER_DEGREE, type Coordinates } from '@/lib/geo';
 
-/** x grows to the east and y to the south: metres on the map plane, or points on the screen. */
+/** x grows to the east and y to the south: meters on the map plane, or points on the screen. */
 export type Point = { x: number; y: number };
 export type Size = { width: number; height: number };
 export type Bounds = { left: number; top: number; right: number; bottom: number };
@@ -11,7 +11,7 @@ const METERS_PER_DEGREE_LNG = METERS_PER_DEGREE_LAT * Math.cos(ORIGIN.lat * RADI
 /** At Mapbox zoom level 0, 360° of longitude span 512 points. */
 const METERS_PER_POINT_AT_ZOOM_0 = (360 * METERS_PER_DEGREE_LNG) / 512;
 
-/** Projects onto an equirectangular plane centred on the region, where the scale error stays below 0.5%. */
+/** Projects onto an equirectangular plane centered on the region, where the scale error stays below 0.5%. */
 export function projectCoordinates({ lat, lng }: Coordinates): Point {
   return { x: (lng - ORIGIN.lng) * METERS_PER_DEGREE_LNG, y: (ORIGIN.lat - lat) * METERS_PER_DEGREE_LAT };
 }

@@ -4,9 +4,9 @@ import { addDays, getWeekday, type JapanTime } from '@/lib/japan-date';
 import { memoize } from '@/lib/memoize';
 import type { OpeningRule } from '@/services/api-types';
 
-export type TimeRange = OpeningRule['timeRanges'][number];
+type TimeRange = OpeningRule['timeRanges'][number];
 
-export type OpeningStatus =
+type OpeningStatus =
   | { isOpen: true; kind: 'openAllDay' }
   | { isOpen: true; kind: 'openUntil'; time: string }
   | { isOpen: false; kind: 'opensAt'; time: string }

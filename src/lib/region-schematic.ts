@@ -11,9 +11,9 @@ import {
 import { memoize } from '@/lib/memoize';
 import schematic from '@assets/map/region-schematic.json';
 
-export type SchematicLayer = keyof typeof schematic.layers;
+type SchematicLayer = keyof typeof schematic.layers;
 
-/** SVG path data in map-plane metres. */
+/** SVG path data in map-plane meters. */
 type Shape = { pathData: string; bounds: Bounds };
 
 /** A quadratic curve that rounds off one vertex. */
@@ -78,7 +78,7 @@ const getLayerShapes = memoize((layer: SchematicLayer): Shape[] =>
   }),
 );
 
-/** Returns SVG path data, in map-plane metres, for the shapes of `layer` that overlap `bounds`. */
+/** Returns SVG path data, in map-plane meters, for the shapes of `layer` that overlap `bounds`. */
 export function getLayerPathData(layer: SchematicLayer, bounds: Bounds): string {
   return getLayerShapes(layer)
     .filter((shape) => hasOverlap(shape.bounds, bounds))
@@ -86,7 +86,7 @@ export function getLayerPathData(layer: SchematicLayer, bounds: Bounds): string 
     .join('');
 }
 
-/** Returns SVG path data, in map-plane metres, that joins `[longitude, latitude]` pairs with straight segments. */
+/** Returns SVG path data, in map-plane meters, that joins `[longitude, latitude]` pairs with straight segments. */
 export function getPolylinePathData(polyline: readonly (readonly number[])[]): string {
   const points = polyline.map(toCoordinates).map(projectCoordinates);
   return points.length < 2 ? '' : `M${points.map(formatPoint).join('L')}`;

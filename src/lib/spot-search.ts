@@ -9,7 +9,7 @@ type SearchEntry = {
   foldedTerms: string;
 };
 
-export type SearchIndex = readonly SearchEntry[];
+type SearchIndex = readonly SearchEntry[];
 
 /** A sync keeps the identity of unchanged spots, so each is folded once however often the list is re-sorted. */
 const entriesBySpot = new WeakMap<Spot, SearchEntry>();

@@ -78,8 +78,10 @@ export const SHADOWS = {
   card: '0 6px 24px rgba(0, 0, 0, 0.24)',
 };
 
-/** Limits system font scaling for labels in fixed-width columns, such as tabs. Content text has no limit. */
+/** Limits system font scaling for labels in fixed-width columns, such as tabs. */
 export const COMPACT_MAX_FONT_SCALE = 1.2;
+/** Limits system font scaling for text that cannot scroll out of the way, and for titles that are already large. */
+export const PINNED_MAX_FONT_SCALE = 1.4;
 
 /** Appends an alpha channel to a `#RRGGBB` color; `opacity` is in [0, 1]. */
 export function applyOpacity(hexColor: string, opacity: number): string {

@@ -88,6 +88,14 @@ describe('walk guidance', () => {
     expect(getNextStopCard()).toHaveTextContent(/Izumo Taisha/);
   });
 
+  it('exposes the progress to screen readers', async () => {
+    await startWalk();
+
+    await pressControl('button', 'I’m here');
+
+    expect(screen.getByRole('progressbar', { name: 'Walk progress' })).toHaveAccessibilityValue({ now: 1, max: 3 });
+  });
+
   it('opens the coordinates of the next stop in the maps app', async () => {
     const { device } = await startWalk();
 

@@ -1,7 +1,9 @@
 import { screen, within } from '@testing-library/react-native';
 
 import { createFakeApi } from '@test/fake-api';
+import { createFakeDevice } from '@test/fake-device';
 import { createCourse, createText } from '@test/fixtures';
+import { launchStores, signIn } from '@test/launch-stores';
 import { getAllInListOrder } from '@test/list-order';
 import { layOutMap } from '@test/map-layout';
 import { API_BASE_URL, pressControl, renderApp } from '@test/render-app';
@@ -121,6 +123,33 @@ describe('course detail', () => {
     await renderCourses(url);
 
     expect(screen.getByText('We can’t find that page')).toBeOnTheScreen();
+  });
+});
+
+describe('liking a course with 7 likes', () => {
+  async function likeCourse() {
+    const api = createFakeApi({ spots: SPOTS, courses: [castleCourse] });
+    const device = createFakeDevice();
+    await signIn(launchStores(api, device), api);
+    await renderApp({ api, device, initialUrl: '/courses' });
+    await pressControl('button', /^Castle and garden/);
+    await pressControl('button', 'Like (7)');
+  }
+
+  it('shows 8 likes in the list', async () => {
+    await likeCourse();
+
+    await pressControl('button', 'Back');
+
+    expect(screen.getByLabelText('8 likes')).toBeOnTheScreen();
+  });
+
+  it('returns to 7 likes on a second tap', async () => {
+    await likeCourse();
+
+    await pressControl('button', 'Remove like (8)');
+
+    expect(screen.getByRole('button', { name: 'Like (7)' })).toBeOnTheScreen();
   });
 });
 

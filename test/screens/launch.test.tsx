@@ -1,9 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
 import { createFakeApi } from '@test/fake-api';
 import { SERVER_ERROR_RESPONSE } from '@test/fake-api/connection';
 import { createFakeDevice } from '@test/fake-device';
-import { createCourse } from '@test/fixtures';
+import { createCourse, createText } from '@test/fixtures';
 import { pressControl, renderApp, restartApp } from '@test/render-app';
 import { CASTLE, createClosureNews, SHRINE, SOBA_SHOP, SPOTS } from '@test/spot-fixtures';
 
@@ -105,6 +105,27 @@ describe('Home', () => {
 
     expect(screen.getByRole('heading', { name: 'Local picks' })).toBeOnTheScreen();
     expect(screen.getByText('Soba Shop')).toBeOnTheScreen();
+  });
+
+  it('shows a local-pick course, and no other course, in the carousel', async () => {
+    const localPickCourse = createCourse({ id: 'moat', title: createText({ en: 'Moat walk' }), localPick: true });
+
+    await renderApp({ api: createFakeApi({ spots: SPOTS, courses: [course, localPickCourse] }) });
+
+    const carousel = screen.getByTestId('recommended-carousel');
+    expect(carousel).toHaveTextContent(/Local picks.*Moat walk/);
+    expect(carousel).not.toHaveTextContent(/Taisha walk/);
+  });
+
+  it('exposes the second carousel card to a screen reader', async () => {
+    const device = createFakeDevice();
+    device.screenReader.setIsEnabled(true);
+    const api = createFakeApi({ spots: [{ ...SHRINE, localPick: true }], courses: [{ ...course, localPick: true }] });
+
+    await renderApp({ device, api });
+
+    const carousel = within(screen.getByTestId('recommended-carousel'));
+    expect(carousel.getByRole('button', { name: /Taisha walk/ })).toBeOnTheScreen();
   });
 
   it('shows courses under a neutral heading when there is no local pick', async () => {

@@ -1,7 +1,7 @@
 // Installs the Reanimated mock of the screen tests, which must precede the import of OverviewMap.
 import 'expo-router/testing-library';
 
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { OverviewMap } from '@/components/map/overview-map';
 import { createFakeApi } from '@test/fake-api';
@@ -10,6 +10,7 @@ import { IZUMOSHI_STATION } from '@test/fakes/location';
 import { layOutMap } from '@test/map-layout';
 import { advanceTime, pressControl, renderApp } from '@test/render-app';
 import { CASTLE, createClosureNews, SPOTS } from '@test/spot-fixtures';
+import { trackRenders } from '@test/track-renders';
 
 async function renderSpotMap({ device = createFakeDevice(), spots = SPOTS } = {}) {
   const app = await renderApp({ device, api: createFakeApi({ spots }), initialUrl: '/search?view=map' });
@@ -17,8 +18,7 @@ async function renderSpotMap({ device = createFakeDevice(), spots = SPOTS } = {}
   return app;
 }
 
-async function renderOverviewMap() {
-  const device = createFakeDevice();
+async function renderOverviewMap(device = createFakeDevice()) {
   device.maps.MapView = OverviewMap;
   await renderSpotMap({ device });
   await advanceTime(1000);
@@ -57,6 +57,17 @@ describe('spot map', () => {
     await advanceTime(1000);
 
     expect(device.maps.getLatestProps()?.cameraTarget.coordinates).toMatchObject([{ lat: CASTLE.lat }]);
+  });
+
+  it('keeps the order of the pins, and so their clusters, when the user moves', async () => {
+    const device = createFakeDevice();
+    device.location.setPermission('granted');
+    await renderSpotMap({ device });
+    const initialPins = device.maps.getLatestProps()?.pins;
+
+    await act(() => device.location.setPosition(CASTLE));
+
+    expect(device.maps.getLatestProps()?.pins).toEqual(initialPins);
   });
 
   it('does not prompt for location when it opens', async () => {
@@ -102,6 +113,18 @@ describe('OverviewMap', () => {
     await advanceTime(1000);
 
     expect(screen.getByRole('button', { name: 'Soba Shop' })).toBeOnTheScreen();
+  });
+
+  it('does not re-render a pin on a position update', async () => {
+    const device = createFakeDevice();
+    device.location.setPermission('granted');
+    await renderOverviewMap(device);
+    const getRenderedElements = trackRenders();
+
+    await act(() => device.location.setPosition({ lat: 35.4, lng: 132.8 }));
+
+    expect(getRenderedElements()).not.toEqual([]);
+    expect(getRenderedElements(screen.getByRole('button', { name: 'Matsue Castle' }))).toEqual([]);
   });
 
   it('changes the scale bar from 10 km to 5 km on Zoom in', async () => {

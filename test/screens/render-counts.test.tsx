@@ -5,6 +5,7 @@ import { createFakeDevice } from '@test/fake-device';
 import { launchStores, signIn } from '@test/launch-stores';
 import { pressControl, renderApp } from '@test/render-app';
 import { SOBA_SHOP, SPOTS } from '@test/spot-fixtures';
+import { trackRenders } from '@test/track-renders';
 
 async function renderSpotList() {
   const api = createFakeApi({ spots: SPOTS });
@@ -14,12 +15,6 @@ async function renderSpotList() {
 }
 
 type App = Awaited<ReturnType<typeof renderSpotList>>;
-
-/** Returns a function that lists the elements under `root` that rendered since this call: each render creates new props. */
-function trackRenders() {
-  const previousProps = new Set(screen.container.queryAll(() => true).map(({ props }) => props));
-  return (root = screen.container) => root.queryAll(({ props }) => !previousProps.has(props)).map(({ type }) => type);
-}
 
 describe.each([
   ['a favorite', 'user-records', () => pressControl('button', 'Add Soba Shop to favorites')],

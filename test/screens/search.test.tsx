@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { POSITION_TIMEOUT_MS } from '@/store/position-store';
 import { setAppState } from '@test/app-state';
@@ -163,6 +163,20 @@ describe('rows', () => {
     await renderSearch();
 
     expect(screen.getByTestId('spot-row-matsue-castle')).toHaveTextContent(/Matsue Castle松江城/);
+  });
+
+  it('returns to the list with one Back after a double tap on a row', async () => {
+    const { getPathname } = await renderSearch();
+    const { onClick } = screen.getByRole('button', { name: /^Matsue Castle/ }).props as { onClick: () => void };
+    await act(() => {
+      onClick();
+      onClick();
+    });
+    await advanceTime(0);
+
+    await pressControl('button', 'Back');
+
+    expect(getPathname()).toBe('/search');
   });
 
   it('removes a closure badge at midnight in Japan, offline too', async () => {

@@ -28,6 +28,12 @@ describe('content', () => {
     ]);
   });
 
+  it('makes the address selectable', async () => {
+    await renderDetail();
+
+    expect(screen.getByText('Tonomachi, Matsue')).toHaveStyle({ userSelect: 'text' });
+  });
+
   it('shows the genre placeholder for a spot without images', async () => {
     await renderDetail();
 

@@ -4,7 +4,7 @@ import Satellite from 'lucide-react-native/icons/satellite';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { OverlayNotice } from '@/components/ar/overlay-notice';
+import { PinnedNotice } from '@/components/ui/notice';
 import { OfflineBanner } from '@/components/ui/offline-banner';
 import { useDevice } from '@/device/device-context';
 import { useArSettings } from '@/hooks/use-ar-settings';
@@ -22,14 +22,14 @@ export function PriorityNotice({ sensorNotice }: { sensorNotice?: ReactElement }
 
   if (isPassengerNoticeVisible) {
     const action = { label: t('ar.notice.dismiss'), onPress: dismissPassengerNotice };
-    return <OverlayNotice tone="accent" icon={CarFront} message={t('ar.notice.passenger')} action={action} />;
+    return <PinnedNotice tone="accent" icon={CarFront} message={t('ar.notice.passenger')} action={action} />;
   }
   if (isApproximate) {
     const action = { label: t('common.settings'), onPress: () => void links.openSettings() };
-    return <OverlayNotice icon={LocateOff} message={t('ar.notice.approximate')} action={action} />;
+    return <PinnedNotice icon={LocateOff} message={t('ar.notice.approximate')} action={action} />;
   }
   if (position && position.accuracyMeters > WEAK_SIGNAL_ACCURACY_METERS) {
-    return <OverlayNotice icon={Satellite} message={t('ar.notice.weakSignal')} />;
+    return <PinnedNotice icon={Satellite} message={t('ar.notice.weakSignal')} />;
   }
   return sensorNotice ?? <OfflineBanner marginHorizontal={0} marginVertical={0} />;
 }

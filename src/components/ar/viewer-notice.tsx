@@ -3,8 +3,8 @@ import InfinityIcon from 'lucide-react-native/icons/infinity';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { OverlayNotice } from '@/components/ar/overlay-notice';
 import { PriorityNotice } from '@/components/ar/priority-notice';
+import { PinnedNotice } from '@/components/ui/notice';
 import { useCompassReadings } from '@/hooks/use-compass-heading';
 
 /** Below this level the compass can be more than 35° off. */
@@ -27,7 +27,7 @@ export function ViewerNotice({ hasCameraFailed, onRetryCamera }: ViewerNoticePro
   function renderSensorNotice(): ReactElement | undefined {
     if (hasCameraFailed) {
       return (
-        <OverlayNotice
+        <PinnedNotice
           icon={CameraOff}
           message={t('ar.notice.cameraFailed')}
           action={{ label: t('common.retry'), onPress: onRetryCamera }}
@@ -36,7 +36,7 @@ export function ViewerNotice({ hasCameraFailed, onRetryCamera }: ViewerNoticePro
     }
     if (isCalibrated || isCalibrationDismissed) return undefined;
     return (
-      <OverlayNotice
+      <PinnedNotice
         icon={InfinityIcon}
         message={t('ar.notice.calibration')}
         action={{ label: t('ar.notice.dismiss'), onPress: () => setIsCalibrationDismissed(true) }}

@@ -7,11 +7,12 @@ import { openCourseDetail } from '@/components/course/course-navigation';
 import { Badge } from '@/components/ui/badge';
 import { CoverCard } from '@/components/ui/cover-card';
 import { WalkingIcon } from '@/components/ui/custom-icons';
+import type { FocusProps } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 import { useCourseStops } from '@/hooks/use-course-stops';
 import type { Course } from '@/services/api-types';
 
-export function CourseCarouselCard({ course }: { course: Course }): ReactElement {
+export function CourseCarouselCard({ course, tabIndex }: FocusProps & { course: Course }): ReactElement {
   const { t } = useTranslation();
   const stops = useCourseStops(course);
   const metadata = [formatCourseLength(course), formatDuration(course.durationMin, t), formatStopCities(stops, t)];
@@ -21,6 +22,7 @@ export function CourseCarouselCard({ course }: { course: Course }): ReactElement
       image={<CourseImage course={course} size="detail" />}
       title={course.title}
       accessory={<Badge icon={WalkingIcon} label={t('course.stopCount', { count: stops.length })} />}
+      tabIndex={tabIndex}
       onPress={() => openCourseDetail(course.id)}
     >
       <Text color="$white" numberOfLines={1} flex={1}>

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
 export function openCourseDetail(courseId: string): void {
-  router.push({ pathname: '/courses/[courseId]', params: { courseId } });
+  router.navigate({ pathname: '/courses/[courseId]', params: { courseId } });
 }
 
 export function openCourseWalk(courseId: string): void {

@@ -39,7 +39,7 @@ export function CourseRow({ course, isFeatured, origin }: CourseRowProps): React
       image={<CourseImage course={course} size={isFeatured ? 'detail' : 'list'} />}
       onPress={() => openCourseDetail(course.id)}
     >
-      <ContentText text={course.title} variant={isFeatured ? 'title' : 'subtitle'} numberOfLines={2} />
+      <ContentText text={course.title} variant={isFeatured ? 'title' : 'subtitle'} />
       <XStack alignItems="center" flexWrap="wrap" columnGap={8} rowGap={2}>
         <Text variant="footnote" color="$textSecondary">
           {startDistanceMeters === null

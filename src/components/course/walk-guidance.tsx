@@ -10,6 +10,7 @@ import { WalkNotice } from '@/components/course/walk-notice';
 import { WalkPanel } from '@/components/course/walk-panel';
 import { LocateButton } from '@/components/map/locate-button';
 import { openSpotDetail } from '@/components/spot/spot-navigation';
+import { FontScaleLimit } from '@/components/ui/font-scale-limit';
 import type { CameraTarget } from '@/device/maps';
 import { useArrivalDetection, useCourseWalk } from '@/hooks/use-course-walk';
 import { usePosition } from '@/hooks/use-position';
@@ -52,35 +53,37 @@ export function WalkGuidance({ course, nextStop, onEnd }: WalkGuidanceProps): Re
   }
 
   return (
-    <View flex={1} backgroundColor="$pageBackground">
-      <YStack
-        position="absolute"
-        zIndex={1}
-        top={headerTop}
-        left="$pageInset"
-        right="$pageInset"
-        gap="$cardGap"
-        onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}
-      >
-        <WalkHeader title={course.title} onEnd={onEnd} />
-        <WalkNotice />
-      </YStack>
-      <View flex={1}>
-        <CourseMap
-          polyline={course.polyline}
-          stops={stops}
-          cameraTarget={cameraTarget}
-          insets={{ top: headerTop + Math.max(headerHeight, MIN_HEADER_HEIGHT), bottom: RADII.sheet }}
-          isInteractive
-          userPosition={position}
-          onSpotPress={openSpotDetail}
-        />
-        <YStack position="absolute" right="$pageInset" bottom={RADII.sheet + PAGE_INSET} gap={10}>
-          <StopListButton stopSpotIds={course.stopSpotIds} stops={stops} />
-          <LocateButton onLocate={(origin) => setCameraTarget(createCameraTarget([origin, nextStop.spot]))} />
+    <FontScaleLimit>
+      <View flex={1} backgroundColor="$pageBackground">
+        <YStack
+          position="absolute"
+          zIndex={1}
+          top={headerTop}
+          left="$pageInset"
+          right="$pageInset"
+          gap="$cardGap"
+          onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}
+        >
+          <WalkHeader title={course.title} onEnd={onEnd} />
+          <WalkNotice />
         </YStack>
+        <View flex={1}>
+          <CourseMap
+            polyline={course.polyline}
+            stops={stops}
+            cameraTarget={cameraTarget}
+            insets={{ top: headerTop + Math.max(headerHeight, MIN_HEADER_HEIGHT), bottom: RADII.sheet }}
+            isInteractive
+            userPosition={position}
+            onSpotPress={openSpotDetail}
+          />
+          <YStack position="absolute" right="$pageInset" bottom={RADII.sheet + PAGE_INSET} gap={10}>
+            <StopListButton stopSpotIds={course.stopSpotIds} stops={stops} />
+            <LocateButton onLocate={(origin) => setCameraTarget(createCameraTarget([origin, nextStop.spot]))} />
+          </YStack>
+        </View>
+        <WalkPanel nextStop={nextStop} />
       </View>
-      <WalkPanel nextStop={nextStop} />
-    </View>
+    </FontScaleLimit>
   );
 }

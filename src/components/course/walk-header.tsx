@@ -29,6 +29,7 @@ export function WalkHeader({ title, onEnd }: { title: LocalizedText; onEnd: () =
       <XStack
         flex={1}
         alignItems="center"
+        gap={6}
         paddingLeft={16}
         paddingRight={8}
         borderRadius="$pill"

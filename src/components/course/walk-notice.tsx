@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { LocationNotice } from '@/components/spot/location-notice';
 import { openSpotDetail } from '@/components/spot/spot-navigation';
-import { Notice } from '@/components/ui/notice';
+import { PinnedNotice } from '@/components/ui/notice';
 import { useCourseWalk } from '@/hooks/use-course-walk';
 import { useLanguage } from '@/hooks/use-language';
 import { usePosition } from '@/hooks/use-position';
@@ -24,12 +24,12 @@ export function WalkNotice(): ReactElement {
   const reachedSpot = previousStop?.status === 'reached' ? previousStop.spot : null;
 
   if (position && !isAccurateForArrival(position.accuracyMeters)) {
-    return <Notice icon={LocateOff} message={t('course.walk.weakSignal')} />;
+    return <PinnedNotice icon={LocateOff} message={t('course.walk.weakSignal')} />;
   }
 
   if (position && reachedSpot && getDistanceMeters(position, reachedSpot) <= ARRIVAL_NOTICE_RADIUS_METERS) {
     return (
-      <Notice
+      <PinnedNotice
         tone="success"
         icon={CircleCheck}
         message={t('course.walk.arrived', { name: getLocalizedText(reachedSpot.name, language) })}

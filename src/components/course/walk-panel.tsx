@@ -1,16 +1,15 @@
 import { View } from '@tamagui/core';
 import { XStack, YStack } from '@tamagui/stacks';
 import Check from 'lucide-react-native/icons/check';
-import Navigation from 'lucide-react-native/icons/navigation';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import { NextStopCard } from '@/components/course/next-stop-card';
 import { WalkProgressBar } from '@/components/course/walk-progress-bar';
+import { OpenInMapsButton } from '@/components/spot/open-in-maps-button';
 import { Button, TextButton } from '@/components/ui/button';
 import { useCourseWalk, useMarkStopReached } from '@/hooks/use-course-walk';
-import { useOpenInMaps } from '@/hooks/use-open-url';
 import { useBottomInset } from '@/hooks/use-tab-bar-inset';
 import type { WalkStop } from '@/lib/course-walk';
 import { RADII, SHADOWS } from '@/lib/theme';
@@ -21,7 +20,6 @@ export function WalkPanel({ nextStop }: { nextStop: WalkStop }): ReactElement {
   const bottomInset = useBottomInset();
   const { stops, previousStop, recordStopResult, returnToStop } = useCourseWalk();
   const markStopReached = useMarkStopReached();
-  const openInMaps = useOpenInMaps();
 
   return (
     <YStack
@@ -49,14 +47,7 @@ export function WalkPanel({ nextStop }: { nextStop: WalkStop }): ReactElement {
         <TextButton label={t('course.walk.skip')} onPress={() => recordStopResult(nextStop.stopIndex, 'skipped')} />
       </XStack>
       <XStack gap="$cardGap">
-        <Button
-          flex={1}
-          variant="secondary"
-          icon={Navigation}
-          label={t('common.maps')}
-          aria-label={t('common.openInMaps')}
-          onPress={() => openInMaps(nextStop.spot, nextStop.spot.name.ja)}
-        />
+        <OpenInMapsButton spot={nextStop.spot} />
         <Button flex={1} icon={Check} label={t('course.walk.markReached')} onPress={() => markStopReached(nextStop)} />
       </XStack>
     </YStack>

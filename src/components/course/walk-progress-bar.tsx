@@ -17,6 +17,7 @@ export function WalkProgressBar({ stops }: { stops: WalkStop[] }): ReactElement 
   const { t } = useTranslation();
   return (
     <XStack
+      accessible
       role="progressbar"
       aria-label={t('course.walk.progress')}
       aria-valuemin={0}

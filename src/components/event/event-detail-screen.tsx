@@ -1,6 +1,5 @@
 import { XStack, YStack } from '@tamagui/stacks';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
-import Navigation from 'lucide-react-native/icons/navigation';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { EventDateBlock } from '@/components/event/event-date-block';
 import { EventImage } from '@/components/event/event-image';
 import { LocationMap } from '@/components/map/location-map';
+import { OpenInMapsButton } from '@/components/spot/open-in-maps-button';
 import { SpotRow } from '@/components/spot/spot-row';
 import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
@@ -19,7 +19,6 @@ import { ContentText, Text } from '@/components/ui/text';
 import { useSpot } from '@/hooks/use-catalog';
 import { useJapanDate } from '@/hooks/use-japan-date';
 import { useLanguage } from '@/hooks/use-language';
-import { useOpenInMaps } from '@/hooks/use-open-url';
 import { useShareItem } from '@/hooks/use-share-item';
 import { hasEventEnded, isEventOngoing } from '@/lib/event-schedule';
 import { formatDate } from '@/lib/format';
@@ -54,20 +53,10 @@ function EventDatesCard({ event: { startDate, endDate } }: { event: GuideEvent }
 
 function EventActions({ event, venue }: { event: GuideEvent; venue: Spot | undefined }): ReactElement {
   const { t } = useTranslation();
-  const openInMaps = useOpenInMaps();
   const shareItem = useShareItem();
   return (
     <XStack gap="$cardGap">
-      {venue && (
-        <Button
-          flex={1}
-          variant="secondary"
-          icon={Navigation}
-          label={t('common.maps')}
-          aria-label={t('common.openInMaps')}
-          onPress={() => openInMaps(venue, venue.name.ja)}
-        />
-      )}
+      {venue && <OpenInMapsButton spot={venue} />}
       <Button
         flex={1}
         variant="secondary"
@@ -84,7 +73,7 @@ function TextSection({ title, text }: { title: string; text: LocalizedText }): R
   if (getLocalizedText(text, language) === '') return null;
   return (
     <CardSection title={title}>
-      <ContentText text={text} variant="paragraph" paddingHorizontal={4} userSelect="text" />
+      <ContentText text={text} variant="paragraph" paddingHorizontal={4} isSelectable />
     </CardSection>
   );
 }

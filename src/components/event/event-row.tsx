@@ -32,12 +32,12 @@ export function EventRow({ event, isFeatured }: { event: GuideEvent; isFeatured?
     <FeatureCard
       testID={`event-row-${event.id}`}
       image={isFeatured && <EventImage venue={venue} />}
-      onPress={() => router.push({ pathname: '/events/[eventId]', params: { eventId: event.id } })}
+      onPress={() => router.navigate({ pathname: '/events/[eventId]', params: { eventId: event.id } })}
     >
       <XStack alignItems="center" gap={12}>
         <EventDateBlock date={event.startDate} isHighlighted={isOngoing} />
         <YStack flex={1} gap={3}>
-          <ContentText text={event.title} variant="subtitle" numberOfLines={2} />
+          <ContentText text={event.title} variant="subtitle" />
           <XStack alignItems="center" flexWrap="wrap" columnGap={8} rowGap={2}>
             <Text variant="footnote">{start === end ? start : t('common.range', { start, end })}</Text>
             {isOngoing && <Badge label={t('event.ongoing')} />}

@@ -14,14 +14,9 @@ import { useCurrentEvents } from '@/hooks/use-current-events';
 import { useJapanDate } from '@/hooks/use-japan-date';
 import { useLanguage } from '@/hooks/use-language';
 import { useRefresh } from '@/hooks/use-sync';
-import {
-  getEventMonths,
-  getEventSections,
-  isSameYear,
-  type EventFilter,
-  type EventSection,
-} from '@/lib/event-schedule';
+import { getEventMonths, getEventSections, type EventFilter, type EventSection } from '@/lib/event-schedule';
 import { formatDate } from '@/lib/format';
+import { isSameYear } from '@/lib/japan-date';
 import type { GuideEvent } from '@/services/api-types';
 
 const NO_FILTER: EventFilter = { city: null, month: null };

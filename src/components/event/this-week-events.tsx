@@ -8,7 +8,7 @@ import { useCurrentEvents } from '@/hooks/use-current-events';
 import { useJapanDate } from '@/hooks/use-japan-date';
 import { getWeekEvents } from '@/lib/event-schedule';
 
-const MAX_EVENT_COUNT = 5;
+const MAX_EVENT_COUNT = 3;
 
 export function ThisWeekEvents(): ReactElement | null {
   const { t } = useTranslation();

@@ -1,10 +1,11 @@
 import { View } from '@tamagui/core';
 import { XStack } from '@tamagui/stacks';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SpotImage } from '@/components/spot/spot-image';
+import { openSpotSearch } from '@/components/spot/spot-navigation';
+import { FontScaleLimit } from '@/components/ui/font-scale-limit';
 import { GradientScrim } from '@/components/ui/gradient-scrim';
 import { Pressable } from '@/components/ui/pressable';
 import { SectionHeader } from '@/components/ui/section-header';
@@ -36,7 +37,7 @@ function CityTile({ city }: { city: City }): ReactElement | null {
       justifyContent="flex-end"
       borderRadius="$card"
       overflow="hidden"
-      onPress={() => router.push({ pathname: '/search', params: { sort: 'area', city } })}
+      onPress={() => openSpotSearch({ sort: 'area', city })}
     >
       <SpotImage spot={coverSpot} size="detail" />
       <GradientScrim edge="bottom" height={84} opacity={0.78} />
@@ -58,11 +59,13 @@ export function CityShortcuts(): ReactElement {
   return (
     <View>
       <SectionHeader title={t('spot.exploreByCity')} />
-      <XStack flexWrap="wrap" gap="$cardGap">
-        {CITIES.map((city) => (
-          <CityTile key={city} city={city} />
-        ))}
-      </XStack>
+      <FontScaleLimit>
+        <XStack flexWrap="wrap" gap="$cardGap">
+          {CITIES.map((city) => (
+            <CityTile key={city} city={city} />
+          ))}
+        </XStack>
+      </FontScaleLimit>
     </View>
   );
 }

@@ -1,9 +1,10 @@
 import { View } from '@tamagui/core';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { GenreIcon } from '@/components/spot/genre-icon';
+import { openSpotSearch } from '@/components/spot/spot-navigation';
 import { HorizontalScroll } from '@/components/ui/horizontal-scroll';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
@@ -14,16 +15,12 @@ import { applyOpacity } from '@/lib/theme';
 export function GenreShortcuts(): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
+  const { fontScale } = useWindowDimensions();
 
   return (
-    <HorizontalScroll justifyContent="space-between" gap={4} paddingTop={14} paddingBottom={6}>
+    <HorizontalScroll justifyContent="space-between" gap={fontScale > 1 ? 14 : 4} paddingTop={14} paddingBottom={6}>
       {GENRES.map((genre) => (
-        <Pressable
-          key={genre}
-          alignItems="center"
-          gap={5}
-          onPress={() => router.push({ pathname: '/search', params: { sort: 'genre', genre } })}
-        >
+        <Pressable key={genre} alignItems="center" gap={5} onPress={() => openSpotSearch({ sort: 'genre', genre })}>
           <View padding={11} borderRadius="$pill" backgroundColor={applyOpacity(colors[genre], 0.15)}>
             <GenreIcon genre={genre} size={22} />
           </View>

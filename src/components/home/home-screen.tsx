@@ -17,6 +17,7 @@ import { MostLikedSpots } from '@/components/home/most-liked-spots';
 import { RecommendedCarousel } from '@/components/home/recommended-carousel';
 import { OfflineDownloadOffer } from '@/components/offline/offline-download-offer';
 import { SearchButton } from '@/components/search/search-pill';
+import { openSpotSearch } from '@/components/spot/spot-navigation';
 import { CatalogBoundary } from '@/components/ui/catalog-boundary';
 import { CatalogRefreshControl } from '@/components/ui/catalog-refresh-control';
 import type { ScrollViewHandle } from '@/components/ui/horizontal-scroll';
@@ -41,8 +42,8 @@ function HomeContent(): ReactElement {
       <YStack gap={12} paddingHorizontal="$pageInset" paddingBottom={tabBarInset + 4}>
         <MostLikedSpots />
         <OfflineDownloadOffer />
-        <CityShortcuts />
         <ThisWeekEvents />
+        <CityShortcuts />
       </YStack>
     </ScrollView>
   );
@@ -56,15 +57,13 @@ export function HomeScreen(): ReactElement {
       <TabHeader
         title={t('common.appName')}
         leading={<Image source={logoImage} accessibilityLabel="" style={{ width: 34, height: 34 }} />}
-        trailing={<IconButton icon={Settings} label={t('common.settings')} onPress={() => router.push('/settings')} />}
+        trailing={
+          <IconButton icon={Settings} label={t('common.settings')} onPress={() => router.navigate('/settings')} />
+        }
       />
       <XStack alignItems="center" gap="$cardGap" paddingHorizontal="$pageInset" paddingBottom={6}>
-        <SearchButton onPress={() => router.push({ pathname: '/search', params: { focus: 'true' } })} />
-        <IconButton
-          icon={MapIcon}
-          label={t('spot.showMap')}
-          onPress={() => router.push({ pathname: '/search', params: { view: 'map' } })}
-        />
+        <SearchButton onPress={() => openSpotSearch({ focus: 'true' })} />
+        <IconButton icon={MapIcon} label={t('spot.showMap')} onPress={() => openSpotSearch({ view: 'map' })} />
       </XStack>
       <OfflineBanner />
       <CatalogBoundary skeleton={<HomeSkeleton />}>

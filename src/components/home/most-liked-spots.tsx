@@ -1,16 +1,15 @@
-import { View } from '@tamagui/core';
-import { XStack, YStack } from '@tamagui/stacks';
-import { router } from 'expo-router';
+import { XStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SpotImage } from '@/components/spot/spot-image';
 import { SpotName } from '@/components/spot/spot-name';
-import { openSpotDetail } from '@/components/spot/spot-navigation';
+import { openSpotDetail, openSpotSearch } from '@/components/spot/spot-navigation';
+import { CardSection } from '@/components/ui/card-section';
 import { ImageLabel } from '@/components/ui/image-label';
 import { ImageRow } from '@/components/ui/image-row';
 import { LikeCount } from '@/components/ui/like-count';
-import { SectionHeader } from '@/components/ui/section-header';
+import { useSpots } from '@/hooks/use-catalog';
 import { useLikeCountGetter } from '@/hooks/use-likes';
 import { useRankedSpots } from '@/hooks/use-spot-list';
 import type { Spot } from '@/services/api-types';
@@ -39,22 +38,15 @@ function RankedSpotRow({ spot, rank }: { spot: Spot; rank: number }): ReactEleme
 export function MostLikedSpots(): ReactElement | null {
   const { t } = useTranslation();
   const getLikeCount = useLikeCountGetter('spot');
-  const spots = useRankedSpots()
-    .slice(0, RANKED_SPOT_COUNT)
-    .filter((spot) => getLikeCount(spot) > 0);
+  const likedSpots = useSpots().filter((spot) => getLikeCount(spot) > 0);
+  const spots = useRankedSpots(likedSpots).slice(0, RANKED_SPOT_COUNT);
   if (spots.length === 0) return null;
 
   return (
-    <View>
-      <SectionHeader
-        title={t('spot.mostLiked')}
-        onSeeAll={() => router.push({ pathname: '/search', params: { sort: 'mostLiked' } })}
-      />
-      <YStack gap="$cardGap">
-        {spots.map((spot, spotIndex) => (
-          <RankedSpotRow key={spot.id} spot={spot} rank={spotIndex + 1} />
-        ))}
-      </YStack>
-    </View>
+    <CardSection title={t('spot.mostLiked')} onSeeAll={() => openSpotSearch({ sort: 'mostLiked' })}>
+      {spots.map((spot, spotIndex) => (
+        <RankedSpotRow key={spot.id} spot={spot} rank={spotIndex + 1} />
+      ))}
+    </CardSection>
   );
 }

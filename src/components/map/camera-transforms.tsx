@@ -46,7 +46,7 @@ type MapAnchorProps = PropsWithChildren<{
   viewport: Size;
 }>;
 
-/** A touch-sized square that stays centred on `coordinates`, unscaled, while the camera moves. */
+/** A touch-sized square that stays centered on `coordinates`, unscaled, while the camera moves. */
 export function MapAnchor({ coordinates, liveCamera, viewport, children }: MapAnchorProps): ReactElement {
   const planePoint = projectCoordinates(coordinates);
   const positionStyle = useAnimatedStyle(() => {

@@ -12,6 +12,9 @@ import { useIsOffline } from '@/hooks/use-connection';
 import { useLanguage } from '@/hooks/use-language';
 import type { Size } from '@/lib/map-projection';
 
+/** On iOS, Mapbox pads an image at the right and bottom to a multiple of 4, so other sizes are off center. */
+const PIN_ICON_SIZE = 16;
+
 /** Fills its parent with the device's map, in the app's theme and language. */
 export function GuideMap(content: MapContent): ReactElement {
   const { MapView } = useDevice().maps;
@@ -40,7 +43,7 @@ export function GuideMap(content: MapContent): ReactElement {
           colorScheme={colorScheme}
           language={language}
           isOffline={isOffline}
-          renderGenreIcon={(genre) => <Icon icon={GENRE_ICONS[genre]} size={17} color="onAccent" />}
+          renderGenreIcon={(genre) => <Icon icon={GENRE_ICONS[genre]} size={PIN_ICON_SIZE} color="onAccent" />}
           fallback={<OverviewMap {...content} viewport={viewport} />}
         />
       )}

@@ -25,7 +25,7 @@ function getLabelColor(symbol: MapSymbol, colors: MapColors): string {
   return symbol.kind === 'stop' && symbol.stop.status === 'next' ? colors.accent : colors.label;
 }
 
-/** Positioned relative to a touch-sized square that is centred on the symbol. */
+/** Positioned relative to a touch-sized square that is centered on the symbol. */
 export function MapSymbolLabel({ symbol, label }: { symbol: MapSymbol; label: LabelLayout }): ReactElement {
   const colors = useMapColors();
   const { left, top, right, bottom } = label.bounds;

@@ -4,10 +4,9 @@ import { GestureDetector } from 'react-native-gesture-handler';
 
 import { CameraLayer, MapAnchor } from '@/components/map/camera-transforms';
 import { UserPositionGlyph } from '@/components/map/map-glyphs';
-import { MapSymbolView } from '@/components/map/map-symbol-view';
 import { MapLegend, ZoomButtons } from '@/components/map/overview-map-controls';
 import { SchematicCanvas } from '@/components/map/schematic-canvas';
-import { useMapSymbols } from '@/components/map/use-map-symbols';
+import { SymbolLayer } from '@/components/map/symbol-layer';
 import { useOverviewCamera } from '@/components/map/use-overview-camera';
 import { useOverviewGestures } from '@/components/map/use-overview-gestures';
 import type { MapContent } from '@/device/maps';
@@ -16,14 +15,16 @@ import type { Size } from '@/lib/map-projection';
 import type { PinCluster } from '@/lib/pin-clusters';
 import { MIN_TOUCH_SIZE } from '@/lib/theme';
 
+/** On a shorter map, the zoom buttons would overlap the buttons in the bottom right corner. */
+const MIN_HEIGHT_FOR_ZOOM_BUTTONS = 210;
+
 /** The map that needs neither a token nor a connection: a schematic of the region under the same pins and routes. */
 export function OverviewMap(props: MapContent & { viewport: Size }): ReactElement {
   const { cameraTarget, viewport, insets, isInteractive, marker, userPosition } = props;
   const camera = useOverviewCamera(cameraTarget, viewport, insets);
   const { liveCamera, drawnCamera, animateCamera } = camera;
   const { dragGesture, tapGesture } = useOverviewGestures(camera, viewport, props.onBackgroundPress);
-  const symbols = useMapSymbols(props, drawnCamera, viewport);
-  const backToFrontSymbols = [...symbols].reverse();
+  const hasZoomButtons = isInteractive && viewport.height - insets.top - insets.bottom >= MIN_HEIGHT_FOR_ZOOM_BUTTONS;
   const anchorProps = { liveCamera, viewport };
 
   function expandCluster({ expansionTarget }: PinCluster): void {
@@ -51,12 +52,18 @@ export function OverviewMap(props: MapContent & { viewport: Size }): ReactElemen
               <UserPositionGlyph />
             </MapAnchor>
           )}
-          {backToFrontSymbols.map((symbol) => (
-            <MapAnchor key={symbol.key} coordinates={symbol.coordinates} {...anchorProps}>
-              <MapSymbolView symbol={symbol} onSpotPress={props.onSpotPress} onClusterPress={expandCluster} />
-            </MapAnchor>
-          ))}
-
+          <SymbolLayer
+            {...anchorProps}
+            drawnCamera={drawnCamera}
+            insets={insets}
+            isInteractive={isInteractive}
+            marker={marker}
+            pins={props.pins}
+            stops={props.stops}
+            route={props.route}
+            onSpotPress={props.onSpotPress}
+            onClusterPress={expandCluster}
+          />
           {marker && (
             <MapAnchor coordinates={marker.coordinates} {...anchorProps}>
               <View style={[styles.marker, marker.size]}>{marker.element}</View>
@@ -65,7 +72,7 @@ export function OverviewMap(props: MapContent & { viewport: Size }): ReactElemen
         </View>
       </GestureDetector>
       <MapLegend bottom={insets.bottom} camera={drawnCamera} />
-      {isInteractive && <ZoomButtons top={insets.top} onZoom={zoomAroundCenter} />}
+      {hasZoomButtons && <ZoomButtons top={insets.top} onZoom={zoomAroundCenter} />}
     </View>
   );
 }

@@ -8,7 +8,7 @@ import type { Spot } from '@/services/api-types';
 
 export const SPOT_MARKER_SIZE = { width: 62, height: 72 };
 
-/** The selected spot: its image in a balloon whose tip is the bottom centre of the view. */
+/** The selected spot: its image in a balloon whose tip is the bottom center of the view. */
 export function SpotMarker({ spot }: { spot: Spot }): ReactElement {
   const { accent, outline } = useMapColors();
   return (

@@ -16,7 +16,7 @@ import { BackButton } from '@/components/ui/back-button';
 import { CatalogBoundary } from '@/components/ui/catalog-boundary';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
-import { Notice } from '@/components/ui/notice';
+import { PinnedNotice } from '@/components/ui/notice';
 import { OfflineBanner } from '@/components/ui/offline-banner';
 import { Screen } from '@/components/ui/screen';
 import { SegmentedControl } from '@/components/ui/segmented-control';
@@ -25,11 +25,11 @@ import { SPOT_SORTS } from '@/lib/spot-list';
 
 export function SearchScreen({ autoFocus, ...options }: SpotSearchOptions & { autoFocus: boolean }): ReactElement {
   const { t } = useTranslation();
-  const { query, setQuery, sort, selectSort, filters, updateFilters, clearSearch, isMapVisible, toggleMap, sections } =
-    useSpotSearch(options);
+  const search = useSpotSearch(options);
+  const { sort, filters, updateFilters, isMapVisible, toggleMap, sections } = search;
   const spots = sections.flatMap((section) => section.spots);
   const buttonVariant = isMapVisible ? 'floating' : 'card';
-  const clearAction = { label: t('spot.noResults.action'), onPress: clearSearch };
+  const clearAction = { label: t('spot.noResults.action'), onPress: search.clearSearch };
   const showsCityChips = isMapVisible ? filters.city !== null : sort === 'area';
 
   function handleToggleMap(): void {
@@ -43,12 +43,13 @@ export function SearchScreen({ autoFocus, ...options }: SpotSearchOptions & { au
         // Recycled rows keep their old focus order, so a different arrangement mounts a new list.
         key={`${sort}:${sections[0]?.titleKey}`}
         sections={sections}
-        scrollResetKey={JSON.stringify([query, sort, filters])}
+        scrollResetKey={search.resultKey}
         filters={filters}
         onFiltersChange={updateFilters}
       />
     ) : (
       <EmptyState
+        isAboveKeyboard
         pose="searching"
         title={t('spot.noResults.title')}
         message={t('spot.noResults.message')}
@@ -67,7 +68,12 @@ export function SearchScreen({ autoFocus, ...options }: SpotSearchOptions & { au
           paddingBottom={4}
         >
           <BackButton variant={buttonVariant} />
-          <SearchField query={query} onChange={setQuery} autoFocus={autoFocus} isFloating={isMapVisible} />
+          <SearchField
+            query={search.query}
+            onChange={search.setQuery}
+            autoFocus={autoFocus}
+            isFloating={isMapVisible}
+          />
           <IconButton
             icon={isMapVisible ? List : MapIcon}
             label={t(isMapVisible ? 'spot.showList' : 'spot.showMap')}
@@ -79,7 +85,7 @@ export function SearchScreen({ autoFocus, ...options }: SpotSearchOptions & { au
           <SegmentedControl
             options={SPOT_SORTS.map((value) => ({ value, label: t(`spot.sort.${value}`) }))}
             value={sort}
-            onChange={selectSort}
+            onChange={search.selectSort}
           />
         )}
         {showsCityChips ? (
@@ -91,7 +97,7 @@ export function SearchScreen({ autoFocus, ...options }: SpotSearchOptions & { au
           <OfflineBanner marginHorizontal={0} marginVertical={0} />
           {!isMapVisible && sort === 'nearby' && <LocationNotice fallbackMessage={t('spot.sortedByArea')} />}
           {isMapVisible && spots.length === 0 && (
-            <Notice icon={SearchX} message={t('spot.noResults.title')} action={clearAction} />
+            <PinnedNotice icon={SearchX} message={t('spot.noResults.title')} action={clearAction} />
           )}
         </YStack>
       </YStack>

@@ -5,6 +5,7 @@ import { type ReactElement, useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import { LanguageScreen } from '@/components/shell/language-screen';
+import { STACK_OPTIONS } from '@/components/shell/stack-options';
 import { ToastHost } from '@/components/ui/toast-host';
 import { useColors, useThemeScheme } from '@/hooks/use-colors';
 import { useClockLifecycle } from '@/hooks/use-japan-date';
@@ -27,7 +28,7 @@ export function RootNavigator(): ReactElement {
   return (
     <ThemeProvider value={{ ...baseTheme, colors: { ...baseTheme.colors, background: pageBackground } }}>
       <StatusBar style={isDark ? 'light' : 'dark'} />
-      <Stack screenOptions={{ headerShown: false, animation: 'ios_from_right' }} />
+      <Stack screenOptions={{ ...STACK_OPTIONS, animation: 'ios_from_right' }} />
       <ToastHost />
     </ThemeProvider>
   );

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '@/components/ui/action-button';
 import { IconButton } from '@/components/ui/icon-button';
+import type { FocusProps } from '@/components/ui/pressable';
 import { useIsFavorite, useToggleFavorite } from '@/hooks/use-favorites';
 import { useLanguage } from '@/hooks/use-language';
 import { getLocalizedText } from '@/lib/localized-text';
@@ -22,8 +23,10 @@ function useFavoriteControl(spot: Spot): { isFavorite: boolean; label: string; o
   };
 }
 
+type FavoriteButtonProps = FocusProps & { spot: Spot; variant: 'plain' | 'card' };
+
 /** The heart on a row or card. */
-export function FavoriteButton({ spot, variant }: { spot: Spot; variant: 'plain' | 'card' }): ReactElement {
+export function FavoriteButton({ spot, variant, tabIndex }: FavoriteButtonProps): ReactElement {
   const { isFavorite, label, onPress } = useFavoriteControl(spot);
   return (
     <IconButton
@@ -32,6 +35,7 @@ export function FavoriteButton({ spot, variant }: { spot: Spot; variant: 'plain'
       variant={variant}
       iconColor={isFavorite ? 'accent' : 'textSecondary'}
       isFilled={isFavorite}
+      tabIndex={tabIndex}
       onPress={onPress}
     />
   );

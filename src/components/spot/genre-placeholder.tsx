@@ -7,6 +7,8 @@ import { GenreIcon } from '@/components/spot/genre-icon';
 import { useColors } from '@/hooks/use-colors';
 import type { Genre } from '@/services/api-types';
 
+/** Exceeds any parent. On Android, a shape sized in percent keeps its first size when a recycled row grows. */
+const FILL_SIZE = { width: 1600, height: 1600 };
 const WAVE_RADIUS = 14;
 const RING_RADII = [14, 9.5, 5];
 /** Centers of one tile's waves, in wave radii. They are listed back to front: each row covers the one above. */
@@ -44,8 +46,8 @@ export function GenrePlaceholder({ genre, iconSize }: { genre: Genre; iconSize: 
             )}
           </Pattern>
         </Defs>
-        <Rect width="100%" height="100%" fill={`url(#${patternId})`} />
-        <Rect width="100%" height="100%" fill={colors[genre]} opacity={0.14} />
+        <Rect {...FILL_SIZE} fill={`url(#${patternId})`} />
+        <Rect {...FILL_SIZE} fill={colors[genre]} opacity={0.14} />
       </Svg>
       <View padding={iconSize / 2} borderRadius="$pill" backgroundColor="$cardBackground">
         <GenreIcon genre={genre} size={iconSize} />

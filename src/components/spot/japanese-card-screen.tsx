@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { LocationMap } from '@/components/map/location-map';
+import { FontScaleLimit } from '@/components/ui/font-scale-limit';
 import { Screen, ScreenHeader } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { LanguageContext, useLanguage } from '@/hooks/use-language';
@@ -34,7 +35,7 @@ function DestinationCard({ spot }: { spot: Spot }): ReactElement {
             {spot.nameKana}
           </Text>
         )}
-        <Text variant="display" fontSize={42} lineHeight={54} maxFontSizeMultiplier={1.4}>
+        <Text variant="display" fontSize={42} lineHeight={54}>
           {spot.name.ja}
         </Text>
       </YStack>
@@ -59,7 +60,9 @@ export function JapaneseCardScreen({ spot }: { spot: Spot }): ReactElement {
       <ScrollView>
         <YStack gap={12} paddingHorizontal="$pageInset" paddingBottom={bottomInset}>
           <LanguageContext value="ja">
-            <DestinationCard spot={spot} />
+            <FontScaleLimit>
+              <DestinationCard spot={spot} />
+            </FontScaleLimit>
             <LocationMap coordinates={spot} height={260} />
           </LanguageContext>
           <Text color="$textSecondary" textAlign="center" paddingHorizontal={12}>

@@ -4,7 +4,7 @@ import LocateOff from 'lucide-react-native/icons/locate-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Notice } from '@/components/ui/notice';
+import { PinnedNotice } from '@/components/ui/notice';
 import { useDevice } from '@/device/device-context';
 import { useListOrigin, usePositionTracking } from '@/hooks/use-position';
 import { isInsideRegion } from '@/lib/region';
@@ -20,10 +20,11 @@ export function LocationNotice({ fallbackMessage }: { fallbackMessage: string })
   const origin = useListOrigin();
 
   if (status === 'checking') return null;
-  if (status === 'locating') return <Notice tone="accent" icon={LocateFixed} message={t('common.location.locating')} />;
+  if (status === 'locating')
+    return <PinnedNotice tone="accent" icon={LocateFixed} message={t('common.location.locating')} />;
   if (status === 'available') {
     return origin && !isInsideRegion(origin) ? (
-      <Notice icon={Globe} message={t('common.location.outsideRegion')} />
+      <PinnedNotice icon={Globe} message={t('common.location.outsideRegion')} />
     ) : null;
   }
 
@@ -35,5 +36,7 @@ export function LocationNotice({ fallbackMessage }: { fallbackMessage: string })
           onPress: () => void requestPermission(),
         };
 
-  return <Notice icon={LocateOff} message={t(`common.location.${status}`, { fallbackMessage })} action={action} />;
+  return (
+    <PinnedNotice icon={LocateOff} message={t(`common.location.${status}`, { fallbackMessage })} action={action} />
+  );
 }

@@ -6,23 +6,30 @@ import { SpotImage } from '@/components/spot/spot-image';
 import { openSpotDetail } from '@/components/spot/spot-navigation';
 import { Badge } from '@/components/ui/badge';
 import { CoverCard } from '@/components/ui/cover-card';
+import type { FocusProps } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
+import { useLanguage } from '@/hooks/use-language';
 import { useActiveClosure } from '@/hooks/use-spot-status';
 import type { Spot } from '@/services/api-types';
 
-export function SpotCarouselCard({ spot }: { spot: Spot }): ReactElement {
+export function SpotCarouselCard({ spot, tabIndex }: FocusProps & { spot: Spot }): ReactElement {
   const { t } = useTranslation();
+  const language = useLanguage();
   const closure = useActiveClosure(spot);
 
   return (
     <CoverCard
       image={<SpotImage spot={spot} size="detail" />}
       title={spot.name}
-      accessory={<FavoriteButton spot={spot} variant="card" />}
+      accessory={<FavoriteButton spot={spot} variant="card" tabIndex={tabIndex} />}
+      tabIndex={tabIndex}
       onPress={() => openSpotDetail(spot.id)}
     >
       <Text color="$white" numberOfLines={1} flex={1}>
-        {`${t(`common.genre.${spot.genre}`)} · ${t(`common.city.${spot.city}`)}`}
+        <Text language="ja" color="$white">
+          {language === 'ja' ? t(`common.genre.${spot.genre}`) : spot.name.ja}
+        </Text>
+        {` · ${t(`common.city.${spot.city}`)}`}
       </Text>
       {closure && <Badge tone="danger" label={t(`spot.closure.${closure.reason}`)} />}
     </CoverCard>

@@ -38,7 +38,9 @@ export function SpotGallery({ spot }: { spot: Spot }): ReactElement {
             aria-label={t('spot.enlargePhoto', { number: photoIndex + 1, total: photoCount })}
             width={pageWidth}
             height="100%"
-            onPress={() => router.push({ pathname: '/spots/[spotId]/photos', params: { spotId: spot.id, photoIndex } })}
+            onPress={() =>
+              router.navigate({ pathname: '/spots/[spotId]/photos', params: { spotId: spot.id, photoIndex } })
+            }
           >
             <SpotImage spot={spot} size="detail" photoIndex={photoIndex} />
           </Pressable>

@@ -23,7 +23,7 @@ export function SpotSecondaryName({ spot, ...textProps }: TextProps & { spot: Sp
 export function SpotName({ spot, ...layoutProps }: YStackProps & { spot: Spot }): ReactElement {
   return (
     <YStack gap={1} {...layoutProps}>
-      <ContentText text={spot.name} variant="subtitle" numberOfLines={2} />
+      <ContentText text={spot.name} variant="subtitle" />
       <SpotSecondaryName spot={spot} numberOfLines={1} />
     </YStack>
   );

@@ -32,7 +32,7 @@ export function SpotRow({ spot }: { spot: Spot }): ReactElement {
         <SpotStatusBadge spot={spot} />
       </XStack>
       <XStack alignItems="center" gap={6}>
-        <View role="img" aria-label={t(`common.genre.${spot.genre}`)}>
+        <View collapsable={false} role="img" aria-label={t(`common.genre.${spot.genre}`)}>
           <GenreIcon genre={spot.genre} size={16} />
         </View>
         <Text testID="spot-distance" variant="footnote" weight="semibold" flexShrink={1}>

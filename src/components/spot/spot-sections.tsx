@@ -29,7 +29,7 @@ function EmptySectionText({ message }: { message: string }): ReactElement {
 function Paragraph({ text, emptyMessage }: { text: LocalizedText; emptyMessage: string }): ReactElement {
   const hasText = getLocalizedText(text, useLanguage()) !== '';
   if (!hasText) return <EmptySectionText message={emptyMessage} />;
-  return <ContentText text={text} variant="paragraph" paddingHorizontal={4} userSelect="text" />;
+  return <ContentText text={text} variant="paragraph" paddingHorizontal={4} isSelectable />;
 }
 
 export function SightsSection({ spot }: SectionProps): ReactElement {
@@ -54,7 +54,7 @@ export function LocationSection({ spot }: SectionProps): ReactElement {
         variant="tinted"
         icon={Languages}
         label={t('spot.japaneseCard.title')}
-        onPress={() => router.push({ pathname: '/spots/[spotId]/japanese', params: { spotId: spot.id } })}
+        onPress={() => router.navigate({ pathname: '/spots/[spotId]/japanese', params: { spotId: spot.id } })}
       />
     </YStack>
   );

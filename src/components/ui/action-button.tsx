@@ -8,12 +8,12 @@ import { COMPACT_MAX_FONT_SCALE } from '@/lib/theme';
 
 type ActionButtonProps = PressableProps & { icon: IconComponent; label: string; isActive?: boolean };
 
-/** A round icon above a caption. A detail screen's actions share one row equally. */
+/** A round icon above a caption. A detail screen's actions share one row. */
 export function ActionButton({ icon, label, isActive, ...pressableProps }: ActionButtonProps): ReactElement {
   const color = isActive ? 'accent' : 'text';
 
   return (
-    <Pressable flex={1} alignItems="center" gap={5} {...pressableProps}>
+    <Pressable flexGrow={1} flexShrink={1} alignItems="center" gap={5} {...pressableProps}>
       <View
         width={48}
         height={48}
@@ -24,7 +24,13 @@ export function ActionButton({ icon, label, isActive, ...pressableProps }: Actio
       >
         <Icon icon={icon} size={22} color={color} isFilled={isActive} />
       </View>
-      <Text variant="footnote" color={`$${color}`} textAlign="center" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+      <Text
+        variant="footnote"
+        color={`$${color}`}
+        minWidth={58}
+        textAlign="center"
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+      >
         {label}
       </Text>
     </Pressable>

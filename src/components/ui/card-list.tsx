@@ -1,5 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { View } from '@tamagui/core';
+import { useScrollToTop } from 'expo-router';
 import { type ReactElement, useEffect, useRef } from 'react';
 
 import { CatalogRefreshControl } from '@/components/ui/catalog-refresh-control';
@@ -19,6 +20,7 @@ function CardSeparator(): ReactElement {
 export function CardList<Item>({ scrollResetKey, ...listProps }: CardListProps<Item>): ReactElement {
   const tabBarInset = useTabBarInset();
   const listRef = useRef<FlashListRef<Item>>(null);
+  useScrollToTop(listRef);
 
   useEffect(() => {
     listRef.current?.scrollToTop({ animated: false });

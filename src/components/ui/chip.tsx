@@ -1,6 +1,7 @@
 import { XStack } from '@tamagui/stacks';
 import { type ReactElement, useRef } from 'react';
 import { type LayoutChangeEvent, useWindowDimensions } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { HorizontalScroll, type ScrollViewHandle } from '@/components/ui/horizontal-scroll';
 import { Icon, type IconComponent } from '@/components/ui/icon';
@@ -72,9 +73,10 @@ export function ChipGroup<Value extends string | null>({
 }: ChipGroupProps<Value>): ReactElement {
   const scrollRef = useRef<ScrollViewHandle>(null);
   const windowWidth = useWindowDimensions().width;
+  const isMotionReduced = useReducedMotion();
 
   function centerChip({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    scrollRef.current?.scrollTo({ x: layout.x + (layout.width - windowWidth) / 2 });
+    scrollRef.current?.scrollTo({ x: layout.x + (layout.width - windowWidth) / 2, animated: !isMotionReduced });
   }
 
   return (

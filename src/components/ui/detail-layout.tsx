@@ -10,7 +10,7 @@ import type { ScrollViewHandle } from '@/components/ui/horizontal-scroll';
 import { LightStatusBar } from '@/components/ui/light-status-bar';
 import { ContentText } from '@/components/ui/text';
 import { useBottomInset } from '@/hooks/use-tab-bar-inset';
-import { RADII, SHADOWS } from '@/lib/theme';
+import { PINNED_MAX_FONT_SCALE, RADII, SHADOWS } from '@/lib/theme';
 import type { LocalizedText } from '@/services/api-types';
 
 const TITLE_BAR_HEIGHT = 60;
@@ -70,7 +70,15 @@ export function DetailLayout({
           pointerEvents="box-none"
         >
           <BackButton />
-          {!isHeroVisible && <ContentText text={title} variant="title" flex={1} numberOfLines={1} />}
+          {!isHeroVisible && (
+            <ContentText
+              text={title}
+              variant="title"
+              flex={1}
+              numberOfLines={1}
+              maxFontSizeMultiplier={PINNED_MAX_FONT_SCALE}
+            />
+          )}
         </XStack>
         {!isHeroVisible && pinnedContent}
       </YStack>

@@ -23,6 +23,7 @@ export function DirectionArrow({ bearingDegrees, headingDegrees, size }: Directi
 
   return (
     <View
+      accessible
       role="img"
       aria-label={t(`common.compassPoint.${getCompassPoint(bearingDegrees)}`)}
       width={size}

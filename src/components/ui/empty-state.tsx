@@ -15,12 +15,15 @@ type EmptyStateProps = PropsWithChildren<{
   title: string;
   message?: string;
   action?: { label: string; onPress: () => void; isLoading?: boolean };
+  /** Keeps the title in the upper part of the screen, which an open keyboard leaves visible. */
+  isAboveKeyboard?: boolean;
 }>;
 
 /** Fills its parent with Mokumo, an explanation and the next step. `children` appear above the action. */
-export function EmptyState({ pose, title, message, action, children }: EmptyStateProps): ReactElement {
+export function EmptyState({ pose, title, message, action, isAboveKeyboard, children }: EmptyStateProps): ReactElement {
   const tabBarInset = useTabBarInset();
-  const mascotSize = useWindowDimensions().height < SHORT_WINDOW_HEIGHT ? 132 : 208;
+  const isWindowShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const mascotSize = isWindowShort || isAboveKeyboard ? 132 : 208;
 
   return (
     <ScrollView
@@ -31,7 +34,7 @@ export function EmptyState({ pose, title, message, action, children }: EmptyStat
       <YStack
         flexGrow={1}
         alignItems="center"
-        justifyContent="center"
+        justifyContent={isAboveKeyboard ? 'flex-start' : 'center'}
         gap={8}
         paddingHorizontal={28}
         paddingTop={12}

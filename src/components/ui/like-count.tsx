@@ -17,8 +17,9 @@ export function LikeCount({ targetType, item }: LikeCountProps): ReactElement | 
   const count = useLikeCount(targetType, item);
   if (count === 0) return null;
 
+  // A layout-only view is removed from the native tree, together with its label, unless `collapsable` is false.
   return (
-    <View role="img" aria-label={t('common.likeCount', { count })} marginLeft="auto">
+    <View collapsable={false} role="img" aria-label={t('common.likeCount', { count })} marginLeft="auto">
       <IconLabel icon={ThumbsUp} label={formatCount(count, language)} />
     </View>
   );

@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/text';
 import { useIsOffline, useLastSyncedAt } from '@/hooks/use-connection';
 import { useLanguage } from '@/hooks/use-language';
 import { formatTimestamp } from '@/lib/format';
+import { PINNED_MAX_FONT_SCALE } from '@/lib/theme';
 
 /** Says how old the cached guide is while the server is unreachable. Its default margins are the page inset. */
 export function OfflineBanner(layoutProps: XStackProps): ReactElement | null {
@@ -32,7 +33,7 @@ export function OfflineBanner(layoutProps: XStackProps): ReactElement | null {
       {...layoutProps}
     >
       <Icon icon={CloudOff} size={16} color="white" />
-      <Text color="$white" flexShrink={1}>
+      <Text color="$white" flexShrink={1} maxFontSizeMultiplier={PINNED_MAX_FONT_SCALE}>
         {t('common.offlineBanner', { time: formatTimestamp(lastSyncedAt, language) })}
       </Text>
     </XStack>

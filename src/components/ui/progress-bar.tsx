@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 export function ProgressBar({ label, percent }: { label: string; percent: number }): ReactElement {
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

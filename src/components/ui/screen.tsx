@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BackButton } from '@/components/ui/back-button';
 import { Text } from '@/components/ui/text';
+import { PINNED_MAX_FONT_SCALE } from '@/lib/theme';
 
 /** The page background, with its content below the status bar. */
 export function Screen(props: YStackProps): ReactElement {
@@ -19,7 +20,14 @@ export function ScreenHeader({ title, trailing }: HeaderProps): ReactElement {
   return (
     <XStack alignItems="center" gap="$cardGap" paddingHorizontal="$pageInset" paddingVertical="$cardGap">
       <BackButton />
-      <Text role="heading" variant="title" flex={1} textAlign="center" numberOfLines={2}>
+      <Text
+        role="heading"
+        variant="title"
+        flex={1}
+        textAlign="center"
+        numberOfLines={2}
+        maxFontSizeMultiplier={PINNED_MAX_FONT_SCALE}
+      >
         {title}
       </Text>
       <View minWidth="$touch">{trailing}</View>
@@ -32,7 +40,7 @@ export function TabHeader({ title, leading, trailing }: HeaderProps & { leading?
   return (
     <XStack alignItems="center" gap={10} minHeight={60} paddingLeft={16} paddingRight="$pageInset">
       {leading}
-      <Text role="heading" variant="display" flex={1} maxFontSizeMultiplier={1.5}>
+      <Text role="heading" variant="display" flex={1}>
         {title}
       </Text>
       {trailing}

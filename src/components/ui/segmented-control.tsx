@@ -32,7 +32,7 @@ export function SegmentedControl<Value extends string>({
           >
             <View
               minHeight={36}
-              paddingHorizontal={14}
+              paddingHorizontal={11}
               borderRadius="$pill"
               alignItems="center"
               justifyContent="center"

@@ -1,9 +1,11 @@
 import { Text as TamaguiText, type TextProps as TamaguiTextProps } from '@tamagui/core';
 import type { ReactElement } from 'react';
 
+import { useMaxFontScale } from '@/components/ui/font-scale-limit';
 import { type FontWeight, getFontStyle } from '@/components/ui/fonts';
 import { useLanguage } from '@/hooks/use-language';
 import { getLocalizedText, resolveTextLanguage } from '@/lib/localized-text';
+import { PINNED_MAX_FONT_SCALE } from '@/lib/theme';
 import type { Language, LocalizedText } from '@/services/api-types';
 
 const VARIANTS = {
@@ -17,15 +19,20 @@ const VARIANTS = {
   tabLabel: { fontSize: 11, lineHeight: 14, weight: 'regular' },
 } as const;
 
-export type TextProps = Omit<TamaguiTextProps, 'fontFamily' | 'fontWeight' | 'style'> & {
+/** On iOS and Android, Tamagui discards a `userSelect` prop but forwards this style. */
+const SELECTABLE_STYLE = { userSelect: 'text' } as const;
+
+export type TextProps = Omit<TamaguiTextProps, 'fontFamily' | 'fontWeight' | 'style' | 'userSelect'> & {
   variant?: keyof typeof VARIANTS;
   weight?: FontWeight;
   /** Language of the string, which selects its font. Defaults to the language of the interface. */
   language?: Language;
+  isSelectable?: boolean;
 };
 
-export function Text({ variant = 'body', weight, language, ...textProps }: TextProps): ReactElement {
+export function Text({ variant = 'body', weight, language, isSelectable, ...textProps }: TextProps): ReactElement {
   const uiLanguage = useLanguage();
+  const maxFontScale = useMaxFontScale();
   const { fontSize, lineHeight, weight: defaultWeight } = VARIANTS[variant];
   const headingLevel = variant === 'display' ? 1 : 2;
 
@@ -35,8 +42,9 @@ export function Text({ variant = 'body', weight, language, ...textProps }: TextP
       fontSize={fontSize}
       lineHeight={lineHeight}
       aria-level={textProps.role === 'heading' ? headingLevel : undefined}
+      maxFontSizeMultiplier={variant === 'display' ? PINNED_MAX_FONT_SCALE : maxFontScale}
       lineBreakStrategyIOS="hangul-word"
-      style={getFontStyle(language ?? uiLanguage, weight ?? defaultWeight)}
+      style={[getFontStyle(language ?? uiLanguage, weight ?? defaultWeight), isSelectable && SELECTABLE_STYLE]}
       {...textProps}
     />
   );

@@ -6,7 +6,7 @@ export const spot = {
   spotCount_one: '{{count}} spot',
   spotCount_other: '{{count}} spots',
   search: 'Search spots',
-  searchExamples: 'Search shrine, soba, onsen',
+  searchExamples: 'Try shrine, soba or onsen',
   clearSearch: 'Clear search',
   showMap: 'Show map',
   showList: 'Show list',

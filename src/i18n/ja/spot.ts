@@ -61,7 +61,7 @@ export const spot: Catalog['spot'] = {
   },
   japaneseCard: {
     title: '行き先カードを見せる',
-    request: 'すみません、ここへ行きたいです。ご案内をお願いできますか。',
+    request: 'すみません、\nここへ行きたいです。\nご案内いただけますか。',
     explanation: 'タクシーの運転手さんや近くの人に見せて、{{name}}への行き方をたずねられます。',
   },
 };

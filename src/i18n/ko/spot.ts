@@ -2,7 +2,7 @@ import type { Catalog } from '@/i18n/en';
 
 export const spot: Catalog['spot'] = {
   localPicks: '현지인 추천',
-  walkingCourses: '산책 코스',
+  walkingCourses: '도보 코스',
   mostLiked: '인기 명소',
   exploreByCity: '도시별로 둘러보기',
   spotCount_one: '{{count}}곳',

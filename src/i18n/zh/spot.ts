@@ -2,7 +2,7 @@ import type { Catalog } from '@/i18n/en';
 
 export const spot: Catalog['spot'] = {
   localPicks: '当地人推荐',
-  walkingCourses: '漫步路线',
+  walkingCourses: '步行路线',
   mostLiked: '人气景点',
   exploreByCity: '按城市探索',
   spotCount_one: '{{count}}处景点',
@@ -18,7 +18,7 @@ export const spot: Catalog['spot'] = {
     genre: '类别',
     mostLiked: '人气',
   },
-  sortedByArea: '现按地区显示。',
+  sortedByArea: '当前按地区排序。',
   openNow: '营业中',
   noResults: {
     title: '没有找到景点',
@@ -47,7 +47,7 @@ export const spot: Catalog['spot'] = {
     openUntil: '营业至 {{time}}',
     openAllDay: '24小时开放',
     opensAt: '{{time}} 开始营业',
-    closedNow: '今日已打烊',
+    closedNow: '今日营业已结束',
     closedToday: '今日休息',
     closed: '休息',
     mayDiffer: '今日时间或有变动',
@@ -60,7 +60,7 @@ export const spot: Catalog['spot'] = {
     openEnded: '{{start}}起，恢复时间另行通知',
   },
   japaneseCard: {
-    title: '用日语出示',
+    title: '出示日语问路卡',
     request: '不好意思，我想去这里，可以请您帮忙吗？',
     explanation: '请出示给出租车司机或路人。上面写着{{name}}的名称，以及：“$t(spot.japaneseCard.request)”',
   },
