@@ -1,6 +1,7 @@
 import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
 import { toMerged } from 'es-toolkit';
 import { pick } from 'es-toolkit/compat';
+import { useId } from 'react';
 
 import type {
   Collection,
@@ -59,8 +60,10 @@ export function useItemQuery<Values extends ContentValues>(
   definition: ContentDefinition<Values>,
   id: string,
 ): UseQueryResult<ContentItem<Values>> {
+  // With a shared key, a page opened from the form would get the item as it was before the form's saves.
+  const mountId = useId();
   return useQuery({
-    queryKey: [definition.collection, 'item', id],
+    queryKey: [definition.collection, 'item', id, mountId],
     queryFn: () => fetchItem(definition, id),
     staleTime: 'static',
     gcTime: 0,

@@ -1,4 +1,4 @@
-import { cloneDeep, intersection, isEqual, isPlainObject, union } from 'es-toolkit';
+import { cloneDeep, intersection, isEqual, isPlainObject, sortBy, union, uniq } from 'es-toolkit';
 import { get, set } from 'es-toolkit/compat';
 
 /** Fields that are only meaningful together, so that a merge takes all of them from one side. */
@@ -10,6 +10,15 @@ const LINKED_FIELDS = [
 
 type Versions<Value> = { base: Value; local: Value; remote: Value };
 type Entity = { id: string };
+
+export type MergeResult<Values> = {
+  /** The paths that both sides changed differently. */
+  conflictPaths: string[];
+  /** The changes of both sides, with the local one at each conflict. */
+  values: Values;
+  /** The changes of both sides, with the remote one at each conflict. */
+  remotePreferredValues: Values;
+};
 
 /** Returns the dotted paths at which two objects differ. An array counts as one value. */
 export function getChangedPaths(before: object, after: object): string[] {
@@ -38,40 +47,41 @@ function isEntityList(value: unknown): value is Entity[] {
   return Array.isArray(value) && value.every((item) => isPlainObject(item) && 'id' in item);
 }
 
-/** Merges lists by ID. Returns null when a value is not such a list, or when both sides changed the same entity. */
+/** Merges lists by ID, and prefers a locally changed entity. Returns null when a value is not such a list. */
 function mergeEntityLists({ base, local, remote }: Versions<unknown>): Entity[] | null {
   if (!isEntityList(base) || !isEntityList(local) || !isEntityList(remote)) return null;
 
-  const merged: Entity[] = [];
-  for (const id of new Set([...local, ...remote].map((entity) => entity.id))) {
+  return uniq([...local, ...remote].map((entity) => entity.id)).flatMap((id) => {
     const [baseEntity, localEntity, remoteEntity] = [base, local, remote].map((list) =>
       list.find((entity) => entity.id === id),
     );
-    const isLocalChanged = !isEqual(baseEntity, localEntity);
-    if (isLocalChanged && !isEqual(baseEntity, remoteEntity) && !isEqual(localEntity, remoteEntity)) return null;
-
-    const entity = isLocalChanged ? localEntity : remoteEntity;
-    if (entity) merged.push(entity);
-  }
-  return merged;
+    return (isEqual(baseEntity, localEntity) ? remoteEntity : localEntity) ?? [];
+  });
 }
 
-/**
- * Applies the changes from `base` to `local` on top of `remote`. Where both sides changed a value differently, the
- * local one is kept and its path is listed in `conflictPaths`.
- */
-export function mergeValues<Values extends object>({
-  base,
-  local,
-  remote,
-}: Versions<Values>): { values: Values; conflictPaths: string[] } {
-  const values = copyPaths(remote, local, getChangedPaths(base, local));
-  const conflictPaths: string[] = [];
-
-  for (const path of intersection(getChangedPaths(base, remote), getChangedPaths(values, remote))) {
+/** Applies the changes from `base` to `local` on top of `remote`. */
+function applyLocalChanges<Values extends object>({ base, local, remote }: Versions<Values>): Values {
+  const changedPaths = getChangedPaths(base, local);
+  const values = copyPaths(remote, local, changedPaths);
+  for (const path of changedPaths) {
     const entities = mergeEntityLists({ base: get(base, path), local: get(local, path), remote: get(remote, path) });
     if (entities) set(values, path, entities);
-    else conflictPaths.push(path);
   }
-  return { values, conflictPaths };
+  return values;
+}
+
+/** Like `isEqual`, but ignores the order of entities. */
+function isEquivalent(first: unknown, second: unknown): boolean {
+  if (isEntityList(first) && isEntityList(second)) return isEqual(sortBy(first, ['id']), sortBy(second, ['id']));
+  return isEqual(first, second);
+}
+
+/** Combines the changes from `base` to `local` with those from `base` to `remote`. */
+export function mergeValues<Values extends object>({ base, local, remote }: Versions<Values>): MergeResult<Values> {
+  const values = applyLocalChanges({ base, local, remote });
+  const remotePreferredValues = applyLocalChanges({ base, local: remote, remote: local });
+  const conflictPaths = getChangedPaths(base, remote).filter(
+    (path) => !isEquivalent(get(values, path), get(remotePreferredValues, path)),
+  );
+  return { values, remotePreferredValues, conflictPaths };
 }

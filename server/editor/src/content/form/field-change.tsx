@@ -1,4 +1,5 @@
 import { Group, Image, Paper, SimpleGrid, Text } from '@mantine/core';
+import { differenceWith, isEqual } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,12 +7,23 @@ import { useSpotsById } from '../../api/queries';
 import { useDisplayName } from '../../i18n/use-display-name';
 import { useEditorLanguage } from '../../i18n/use-editor-language';
 import { getThumbnailUrl } from '../../lib/media';
+import { getChangedPaths } from '../../lib/three-way-merge';
 import { getColor } from '../../theme';
 import type { ContentValues } from '../content-values';
 import { getFieldLabel } from './field-path';
 import { formatFieldValue } from './format-field-value';
 
 type FieldChangeProps = { path: string; before: ContentValues; after: ContentValues };
+
+/** Returns the changed paths, without `photoCredits` when only its number of empty entries changed. */
+export function getDisplayedPaths(before: ContentValues, after: ContentValues): string[] {
+  const hasCredits = [before, after].some((values) => values.photoCredits?.some(Boolean));
+  return getChangedPaths(before, after).filter((path) => path !== 'photoCredits' || hasCredits);
+}
+
+function omitUnchangedNews(values: ContentValues, otherValues: ContentValues): ContentValues {
+  return { ...values, news: differenceWith(values.news ?? [], otherValues.news ?? [], isEqual) };
+}
 
 /** One field's value before and after a change. */
 export function FieldChange({ path, before, after }: FieldChangeProps): ReactNode {
@@ -23,8 +35,18 @@ export function FieldChange({ path, before, after }: FieldChangeProps): ReactNod
         {getFieldLabel(path, t)}
       </Text>
       <SimpleGrid cols={2} spacing={6}>
-        <FieldValue label={t('changes.before')} background={getColor('page')} path={path} values={before} />
-        <FieldValue label={t('changes.after')} background={getColor('success-background')} path={path} values={after} />
+        <FieldValue
+          label={t('changes.before')}
+          background={getColor('page')}
+          path={path}
+          values={omitUnchangedNews(before, after)}
+        />
+        <FieldValue
+          label={t('changes.after')}
+          background={getColor('success-background')}
+          path={path}
+          values={omitUnchangedNews(after, before)}
+        />
       </SimpleGrid>
     </div>
   );

@@ -23,6 +23,13 @@ describe('formatFieldValue', () => {
     expect(formatFieldValue({ ...values, published: false }, path, context)).toBe(expected);
   });
 
+  it('lists each language of a news item, so that a changed translation is visible', () => {
+    const body = { ...createEmptyText(), ja: 'お城まつり', ko: '성 축제' };
+    const news = [{ id: 'news', postedAt: '2027-09-01', body, closure: null }];
+
+    expect(formatFieldValue({ news, published: false }, 'news', context)).toBe('2027/09/01\nお城まつり\n성 축제');
+  });
+
   it('names the reason and dates of a closure without a message', () => {
     const closure = { reason: 'weather', startDate: '2027-09-02', endDate: null } as const;
     const news = [{ id: 'news', postedAt: '2027-09-01', body: createEmptyText(), closure }];

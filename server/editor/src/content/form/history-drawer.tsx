@@ -1,28 +1,29 @@
 import { Badge, Button, Drawer, Group, Stack, Text, Timeline } from '@mantine/core';
-import { useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatTimestamp } from '../../lib/dates';
-import { getChangedPaths } from '../../lib/three-way-merge';
 import { MascotMessage } from '../../ui/mascot-message';
 import { showSuccess } from '../../ui/notifications';
 import { QueryBoundary } from '../../ui/query-boundary';
-import { fetchVersions, type ContentVersion } from '../content-api';
-import type { ContentDefinition, FieldsProps } from '../content-definition';
+import { fetchItem, fetchVersions, type ContentVersion } from '../content-api';
+import type { ContentDefinition, ContentItem, FieldsProps } from '../content-definition';
 import type { ContentValues } from '../content-values';
-import { FieldChange } from './field-change';
+import { FieldChange, getDisplayedPaths } from './field-change';
+import { getRestoredValues } from './restored-values';
 import { DiscardChangesDialog, hasUnsavedChanges } from './unsaved-changes-guard';
 
 type HistoryDrawerProps<Values extends ContentValues> = FieldsProps<Values> & {
   definition: ContentDefinition<Values>;
   id: string;
+  onItemChange: (item: ContentItem<Values>) => void;
   onClose: () => void;
 };
 
 /** Lists an item's versions. Restoring one fills the form, so staff can review it before they save. */
 export function HistoryDrawer<Values extends ContentValues>(props: HistoryDrawerProps<Values>): ReactNode {
-  const { definition, id, form, onClose } = props;
+  const { definition, id, form, onItemChange, onClose } = props;
   const { t } = useTranslation();
   const [unconfirmedValues, setUnconfirmedValues] = useState<Values | null>(null);
   const query = useQuery({
@@ -30,19 +31,29 @@ export function HistoryDrawer<Values extends ContentValues>(props: HistoryDrawer
     queryFn: () => fetchVersions(definition, id),
     gcTime: 0,
   });
-
-  function restoreValues(values: Values): void {
-    form.setValues({ ...values, published: form.values.published });
-    showSuccess(t('history.restored'));
-    onClose();
-  }
-
-  const requestRestore = hasUnsavedChanges(form) ? setUnconfirmedValues : restoreValues;
+  const restoration = useMutation({
+    // A colleague may have saved since the form opened, and their change would otherwise be merged back in.
+    mutationFn: async (versionValues: Values) => {
+      const currentItem = await fetchItem(definition, id);
+      onItemChange(currentItem);
+      form.setValues(getRestoredValues(versionValues, currentItem.values));
+    },
+    onSuccess: () => {
+      showSuccess(t('history.restored'));
+      onClose();
+    },
+  });
+  const requestRestore = hasUnsavedChanges(form) ? setUnconfirmedValues : restoration.mutate;
 
   return (
     <Drawer opened size={600} title={t('history.title')} onClose={onClose}>
       {query.data?.length === 0 && (
         <MascotMessage pose="sleeping" title={t('history.empty')} description={t('history.emptyDescription')} />
+      )}
+      {Boolean(query.data?.length) && (
+        <Text size="xs" c="dimmed" mb="sm">
+          {t(definition.collection === 'spots' ? 'history.spotHint' : 'history.hint')}
+        </Text>
       )}
       <QueryBoundary query={query} skeletonHeight={96}>
         {(versions) => (
@@ -61,7 +72,7 @@ export function HistoryDrawer<Values extends ContentValues>(props: HistoryDrawer
       </QueryBoundary>
       {unconfirmedValues && (
         <DiscardChangesDialog
-          onConfirm={() => restoreValues(unconfirmedValues)}
+          onConfirm={() => restoration.mutate(unconfirmedValues)}
           onCancel={() => setUnconfirmedValues(null)}
         />
       )}
@@ -98,7 +109,7 @@ function VersionSummary({ version, previousVersion = version, onRestore }: Versi
           <Badge>{t('history.current')}</Badge>
         )}
       </Group>
-      {getChangedPaths(previousVersion.values, version.values).map((path) => (
+      {getDisplayedPaths(previousVersion.values, version.values).map((path) => (
         <FieldChange key={path} path={path} before={previousVersion.values} after={version.values} />
       ))}
     </Stack>

@@ -19,7 +19,7 @@ export function ItemMenu<Values extends ContentValues>(props: ItemMenuProps<Valu
   const { definition, metadata, form, onItemChange } = props;
   const { t } = useTranslation();
   const [openDialog, setOpenDialog] = useState<'history' | 'retire' | null>(null);
-  const dialogProps = { definition, id: metadata.id, onClose: () => setOpenDialog(null) };
+  const dialogProps = { definition, id: metadata.id, onItemChange, onClose: () => setOpenDialog(null) };
 
   return (
     <>
@@ -42,7 +42,7 @@ export function ItemMenu<Values extends ContentValues>(props: ItemMenuProps<Valu
         </Menu.Dropdown>
       </Menu>
       {openDialog === 'history' && <HistoryDrawer {...dialogProps} form={form} />}
-      {openDialog === 'retire' && <RetireDialog {...dialogProps} onItemChange={onItemChange} />}
+      {openDialog === 'retire' && <RetireDialog {...dialogProps} />}
     </>
   );
 }

@@ -1,4 +1,5 @@
 import { Alert, Button, Group, Paper, Stack, Text } from '@mantine/core';
+import { intersection } from 'es-toolkit';
 import { Users } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,16 +8,17 @@ import { formatTimestamp } from '../../lib/dates';
 import { copyPaths, getChangedPaths } from '../../lib/three-way-merge';
 import type { FieldsProps } from '../content-definition';
 import type { ContentValues } from '../content-values';
-import { FieldChange } from './field-change';
+import { FieldChange, getDisplayedPaths } from './field-change';
 import type { RemoteChange } from './use-content-form';
 
 /** Shows what a colleague saved first, and offers their value where both changed the same field. */
 export function RemoteChangeAlert<Values extends ContentValues>({
-  change: { before, after, conflictPaths },
+  change: { before, after, mergeResult },
   form,
 }: FieldsProps<Values> & { change: RemoteChange<Values> }): ReactNode {
   const { t } = useTranslation();
-  const unresolvedPaths = getChangedPaths(form.values, after.values).filter((path) => conflictPaths.includes(path));
+  const { conflictPaths, remotePreferredValues } = mergeResult;
+  const unresolvedPaths = intersection(conflictPaths, getChangedPaths(form.values, remotePreferredValues));
   const title = t('conflict.title', {
     name: after.metadata.updatedBy,
     time: formatTimestamp(after.metadata.updatedAt),
@@ -26,7 +28,7 @@ export function RemoteChangeAlert<Values extends ContentValues>({
     <Alert color="yellow" icon={<Users />} title={title}>
       <Stack gap="xs">
         <Text size="sm">{t('conflict.description')}</Text>
-        {getChangedPaths(before, after.values).map((path) => (
+        {getDisplayedPaths(before, after.values).map((path) => (
           <Paper key={path} p="sm">
             <FieldChange path={path} before={before} after={after.values} />
             {unresolvedPaths.includes(path) && (
@@ -37,7 +39,7 @@ export function RemoteChangeAlert<Values extends ContentValues>({
                 <Button
                   variant="default"
                   size="xs"
-                  onClick={() => form.setValues(copyPaths(form.getValues(), after.values, [path]))}
+                  onClick={() => form.setValues(copyPaths(form.getValues(), remotePreferredValues, [path]))}
                 >
                   {t('conflict.useRemote')}
                 </Button>

@@ -5,15 +5,15 @@ import { useTranslation } from 'react-i18next';
 import { useNavigate } from 'react-router';
 
 import { getFieldErrors, hasErrorCode } from '../../api/api-error';
-import { mergeValues } from '../../lib/three-way-merge';
+import { mergeValues, type MergeResult } from '../../lib/three-way-merge';
 import { UPLOAD_MUTATION_KEY } from '../../ui/image-dropzone';
 import { showSuccess } from '../../ui/notifications';
 import { fetchItem, saveItem } from '../content-api';
 import type { ContentDefinition, ContentItem } from '../content-definition';
 import type { ContentValues } from '../content-values';
 
-/** A colleague's change from `before` to `after`. `conflictPaths` were also changed in this form. */
-export type RemoteChange<Values> = { before: Values; after: ContentItem<Values>; conflictPaths: string[] };
+/** A colleague's change from `before` to `after`, and the result of merging it into this form. */
+export type RemoteChange<Values> = { before: Values; after: ContentItem<Values>; mergeResult: MergeResult<Values> };
 
 type ContentForm<Values> = {
   form: UseFormReturnType<Values>;
@@ -43,11 +43,11 @@ export function useContentForm<Values extends ContentValues>(
   const isUploading = useIsMutating({ mutationKey: UPLOAD_MUTATION_KEY }) > 0;
 
   function rebaseValues(item: ContentItem<Values>, base = form.getInitialValues()): RemoteChange<Values> {
-    const { values, conflictPaths } = mergeValues({ base, local: form.getValues(), remote: item.values });
+    const mergeResult = mergeValues({ base, local: form.getValues(), remote: item.values });
     form.setInitialValues(item.values);
-    form.setValues(values);
+    form.setValues(mergeResult.values);
     setSavedItem(item);
-    return { before: base, after: item, conflictPaths };
+    return { before: base, after: item, mergeResult };
   }
 
   async function submitValues(values: Values): Promise<void> {
@@ -55,7 +55,7 @@ export function useContentForm<Values extends ContentValues>(
       const item = await saveItem(definition, values, savedItem?.metadata);
       rebaseValues(item, values);
       setRemoteChange(null);
-      showSuccess(t(item.values.published ? 'form.savedPublished' : 'form.savedUnpublished'));
+      showSuccess(t(item.metadata.status === 'published' ? 'form.savedPublished' : 'form.savedUnpublished'));
       if (!savedItem) await navigate(`/${definition.collection}/${item.metadata.id}`, { replace: true });
     } catch (error) {
       if (!savedItem || !hasErrorCode(error, 'stale_revision')) throw error;

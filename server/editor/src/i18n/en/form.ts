@@ -43,6 +43,8 @@ export const form = {
     title: 'History',
     empty: 'No changes yet',
     emptyDescription: 'Each save will be listed here, with who made it and when.',
+    hint: 'Restoring a version does not change whether the item is published.',
+    spotHint: 'Restoring a version changes neither the closures nor whether the spot is published.',
     current: 'Current',
     restore: 'Restore this version',
     restored: 'The earlier version is in the form. Save to keep it.',

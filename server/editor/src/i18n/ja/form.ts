@@ -45,6 +45,8 @@ export const form: Translation<typeof english> = {
     title: '変更履歴',
     empty: 'まだ変更されていません',
     emptyDescription: '保存するたびに、変更した人と日時がここに記録されます。',
+    hint: '以前の内容に戻しても、公開状態は変わりません。',
+    spotHint: '以前の内容に戻しても、公開状態と休業のお知らせは変わりません。',
     current: '現在の内容',
     restore: 'この内容に戻す',
     restored: '以前の内容を読み込みました。「保存する」で確定します。',
