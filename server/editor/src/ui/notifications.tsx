@@ -10,12 +10,16 @@ export function showSuccess(message: string): void {
   notifications.show({ title: message, message: null, color: getColor('success'), icon: <Check size={16} /> });
 }
 
-export function showError(error: Error): void {
+export function showErrorMessage(message: string): void {
   notifications.show({
-    title: getErrorMessage(error),
+    title: message,
     message: null,
     color: getColor('danger'),
     icon: <CircleAlert size={16} />,
     autoClose: ERROR_DURATION_MS,
   });
+}
+
+export function showError(error: Error): void {
+  showErrorMessage(getErrorMessage(error));
 }

@@ -55,6 +55,7 @@ export const shell = {
   },
   calendar: {
     placeholder: 'YYYY/MM/DD',
+    invalidDate: 'The date “{{text}}” was not applied. Enter the year, month and day, such as 2027/4/1.',
     monthFormat: 'MMMM YYYY',
     previousMonth: 'Previous month',
     nextMonth: 'Next month',

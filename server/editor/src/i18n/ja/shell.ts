@@ -58,6 +58,7 @@ export const shell: Translation<typeof english> = {
   },
   calendar: {
     placeholder: '年/月/日',
+    invalidDate: '日付「{{text}}」は反映されていません。「2027/4/1」のように、年から入力してください。',
     monthFormat: 'YYYY年M月',
     previousMonth: '前の月',
     nextMonth: '次の月',
