@@ -2,15 +2,15 @@ import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 import { difference, uniq } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
-import { createEmptyText } from '../src/admin/content/field-schemas.ts';
 import { courseFieldsSchema } from '../src/admin/courses/schemas.ts';
 import { spotFieldsSchema } from '../src/admin/spots/schemas.ts';
 import { estimateWalkingMinutes, getDistanceMeters, getLengthKm, type Position } from '../src/common/geo.ts';
+import { createEmptyText } from '../src/common/localized-text.ts';
 import { CITIES, GENRES } from '../src/common/taxonomy.ts';
 import { readSeedFiles, SEED_DIRECTORY } from '../src/seed/seed-files.ts';
 
 // readSeedFiles throws when an item does not match the catalog schemas.
-const seedFiles = await readSeedFiles(SEED_DIRECTORY);
+const seedFiles = await readSeedFiles();
 const { spots, courses, frames } = seedFiles;
 
 const PUBLICATION_FIELDS = { localPick: false, published: true };

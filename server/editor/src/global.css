@@ -20,7 +20,8 @@ body {
   font-size: var(--mantine-font-size-sm);
 }
 
-.mantine-Text-root:lang(ja) {
+.mantine-Text-root:lang(ja),
+.mantine-Notification-root:lang(ja) {
   word-break: auto-phrase;
 }
 

@@ -144,6 +144,7 @@ export function createEditorTheme(t: TFunction): MantineThemeOverride {
       Alert: { defaultProps: { radius: 8 } },
       Badge: { defaultProps: { variant: 'light', radius: 6, tt: 'none', fz: 12, fw: 600, h: 22, px: 8, lts: 0 } },
       Checkbox: { defaultProps: { iconColor: getColor('on-accent') } },
+      Chip: { defaultProps: { variant: 'light' } },
       Drawer: { defaultProps: { position: 'right', closeButtonProps }, styles: dialogStyles },
       InputWrapper: {
         defaultProps: { inputWrapperOrder: ['label', 'input', 'error', 'description'] },

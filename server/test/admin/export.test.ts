@@ -72,6 +72,12 @@ describe('an unedited export', () => {
     expect(row).toContain('=1+1');
   });
 
+  it('has the media type of a workbook in XLSX', async () => {
+    const { headers } = await sendAdminRequest('GET', '/exports/spots?format=xlsx');
+
+    expect(headers.get('Content-Type')).toBe('application/vnd.openxmlformats-officedocument.spreadsheetml.sheet');
+  });
+
   it('omits retired spots', async () => {
     await insertSpot(database, { retiredAt: new Date() });
 
@@ -141,6 +147,15 @@ describe('an export that is older than an edit', () => {
     const row = await importRow(csv);
 
     expect(row).toMatchObject({ rowStatus: 'error', errors: [expect.stringMatching(/Access \(Japanese\): .*revert/)] });
+  });
+
+  it('stores its translation and keeps the edit once that cell is cleared', async () => {
+    const csv = editCsv(await exportCsv(), { 'Sights (Korean)': '국보', 'Access (Japanese)': '' });
+    await editItem('/spots/castle', { access: createText('徒歩20分') });
+
+    await importRow(csv);
+
+    expect(await getAdminBody('/spots/castle')).toMatchObject({ sights: { ko: '국보' }, access: { ja: '徒歩20分' } });
   });
 
   it('is an update when the edit only unpublished the spot', async () => {

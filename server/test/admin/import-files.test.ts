@@ -57,7 +57,7 @@ describe('spreadsheet limits', () => {
     expect(response.body.code).toBe('content_too_large');
   });
 
-  it('answers visitors with the unchanged catalog while 3,000 rows are imported', async () => {
+  it('responds to visitors with the unchanged catalog while 3,000 rows are imported', async () => {
     await insertSpots(database, [{}]);
     const progress = { isImporting: true };
     const itemCounts: number[] = [];

@@ -197,6 +197,26 @@ describe('municipal columns', () => {
   });
 });
 
+describe('opening hours without weekdays', () => {
+  const csv = createCsv([{ ...CASTLE, 営業時間: '9:00～17:00' }]);
+
+  it('become the hours note of a new spot', async () => {
+    expect(await importSpot(csv)).toMatchObject({ openingHours: [], hoursNote: { ja: '9:00～17:00' } });
+  });
+
+  it('are unchanged on a second import', async () => {
+    await importRows(csv);
+
+    expect(await importRows(csv)).toMatchObject([{ rowStatus: 'unchanged', errors: [] }]);
+  });
+
+  it('do not replace a stored hours note', async () => {
+    await insertSpot(database, { hoursNote: createText('火曜休館') });
+
+    expect((await importSpot(csv)).hoursNote.ja).toBe('火曜休館');
+  });
+});
+
 describe("the clerk's options", () => {
   it('names the required field for which no column is recognized', async () => {
     const [row] = await importRows('物件,エリア,緯度,経度\n松江城,松江,35.4752,133.0506');

@@ -80,6 +80,27 @@ describe('filters', () => {
   });
 });
 
+describe('thumbnailUrl', () => {
+  const photos = [`/media/${'1'.repeat(64)}`, `/media/${'2'.repeat(64)}`];
+
+  it('is the first photo of the first stop for a course', async () => {
+    await insertSpots(database, [{ id: 'castle' }, { id: 'station', photos }]);
+    await insertCourse(database, { stopSpotIds: ['station', 'castle'] });
+
+    expect((await getAdminBody('/courses')).items).toMatchObject([{ thumbnailUrl: photos[0] }]);
+  });
+
+  it.each([
+    ['castle', photos[0]],
+    [null, null],
+  ])('of an event with the venue %s is %s', async (venueSpotId, expectedUrl) => {
+    await insertSpot(database, { id: 'castle', photos });
+    await insertEvent(database, { venueSpotId });
+
+    expect((await getAdminBody('/events')).items).toMatchObject([{ thumbnailUrl: expectedUrl }]);
+  });
+});
+
 describe('order and paging', () => {
   it('returns the third of three spots on page 2 of size 2', async () => {
     await insertSpots(database, [{ id: 'last', nameKana: 'う' }, { nameKana: 'あ' }, { nameKana: 'い' }]);

@@ -11,13 +11,12 @@ import { PhoneCover, PhoneDetail, PhoneSection, PhoneSheet } from '../preview/ph
 
 export function EventPreview({ values: event, language }: PreviewProps<EventValues>): ReactNode {
   const labels = VISITOR_LABELS[language];
-  const venue = useSpotsById().get(event.venueSpotId ?? '');
+  const venueSpot = useSpotsById().get(event.venueSpotId ?? '');
+  const venue = venueSpot?.status === 'published' ? venueSpot : undefined;
 
   return (
     <>
-      <PhoneCover>
-        <CalendarDays size={48} />
-      </PhoneCover>
+      <PhoneCover photoUrl={venue?.coverPhotoUrl} placeholder={<CalendarDays size={48} />} />
       <PhoneSheet name={event.title} language={language}>
         <PhoneDetail
           icon={<CalendarDays size={12} />}
@@ -25,9 +24,7 @@ export function EventPreview({ values: event, language }: PreviewProps<EventValu
         />
         <PhoneDetail icon={<MapPin size={12} />} text={event.city ? labels.cities[event.city] : ''} />
         <PhoneSection title={labels.about}>{getLocalizedText(event.description, language)}</PhoneSection>
-        <PhoneSection title={labels.venue}>
-          {venue?.status === 'published' && getLocalizedText(venue.name, language)}
-        </PhoneSection>
+        <PhoneSection title={labels.venue}>{venue && getLocalizedText(venue.name, language)}</PhoneSection>
         <PhoneSection title={labels.source}>{getLocalizedText(event.sourceNote, language)}</PhoneSection>
       </PhoneSheet>
     </>

@@ -1,21 +1,17 @@
+import { en as enPages, type Translations } from '../../../src/pages/translations/en';
+import { ja as jaPages } from '../../../src/pages/translations/ja';
+import { ko as koPages } from '../../../src/pages/translations/ko';
+import { zh as zhPages } from '../../../src/pages/translations/zh';
 import type { Language } from '../api/api-types';
 
+type TaxonomyLabels = Pick<Translations, 'cities' | 'genres'> & { closureReasons: Translations['closures'] };
+
+function getTaxonomyLabels({ cities, genres, closures }: Translations): TaxonomyLabels {
+  return { cities, genres, closureReasons: closures };
+}
+
 const en = {
-  cities: { izumo: 'Izumo', matsue: 'Matsue', yasugi: 'Yasugi', yonago: 'Yonago', sakaiminato: 'Sakaiminato' },
-  genres: {
-    sight: 'Sight',
-    shrine_temple: 'Shrine / temple',
-    food: 'Food',
-    shop: 'Shop',
-    onsen: 'Onsen',
-    lodging: 'Lodging',
-    nature: 'Nature',
-  },
-  closureReasons: {
-    weather: 'Closed for bad weather',
-    maintenance: 'Closed for maintenance',
-    holiday: 'Closed for a holiday',
-  },
+  ...getTaxonomyLabels(enPages),
   sights: 'Sights',
   location: 'Location',
   access: 'Access',
@@ -37,17 +33,7 @@ const en = {
 export const VISITOR_LABELS: Record<Language, typeof en> = {
   en,
   ja: {
-    cities: { izumo: '出雲', matsue: '松江', yasugi: '安来', yonago: '米子', sakaiminato: '境港' },
-    genres: {
-      sight: '観光名所',
-      shrine_temple: '神社・お寺',
-      food: 'グルメ',
-      shop: '買い物',
-      onsen: '温泉',
-      lodging: '宿泊',
-      nature: '自然',
-    },
-    closureReasons: { weather: '悪天候のため休業', maintenance: '点検・工事のため休業', holiday: '臨時休業' },
+    ...getTaxonomyLabels(jaPages),
     sights: '見どころ',
     location: '場所',
     access: 'アクセス',
@@ -65,17 +51,7 @@ export const VISITOR_LABELS: Record<Language, typeof en> = {
     scanPrompt: 'スマートフォンで読み取ると、この場所の案内が見られます。',
   },
   zh: {
-    cities: { izumo: '出云', matsue: '松江', yasugi: '安来', yonago: '米子', sakaiminato: '境港' },
-    genres: {
-      sight: '观光名胜',
-      shrine_temple: '神社・寺院',
-      food: '美食',
-      shop: '购物',
-      onsen: '温泉',
-      lodging: '住宿',
-      nature: '自然',
-    },
-    closureReasons: { weather: '因天气原因关闭', maintenance: '因维护关闭', holiday: '临时休息' },
+    ...getTaxonomyLabels(zhPages),
     sights: '看点',
     location: '位置',
     access: '交通',
@@ -93,17 +69,7 @@ export const VISITOR_LABELS: Record<Language, typeof en> = {
     scanPrompt: '扫码查看本景点的中文介绍。',
   },
   ko: {
-    cities: { izumo: '이즈모', matsue: '마쓰에', yasugi: '야스기', yonago: '요나고', sakaiminato: '사카이미나토' },
-    genres: {
-      sight: '관광 명소',
-      shrine_temple: '신사·사찰',
-      food: '맛집',
-      shop: '쇼핑',
-      onsen: '온천',
-      lodging: '숙박',
-      nature: '자연',
-    },
-    closureReasons: { weather: '기상 악화로 휴업', maintenance: '점검·공사로 휴업', holiday: '임시 휴무' },
+    ...getTaxonomyLabels(koPages),
     sights: '볼거리',
     location: '위치',
     access: '가는 길',

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { assignColumnKey, filterRows } from './import-rows';
+import { assignColumnKey, filterRows, sortRows } from './import-rows';
 import type { ImportRow } from './imports-api';
 
 function createRow(rowStatus: ImportRow['rowStatus'], errors: string[]): ImportRow {
@@ -13,6 +13,14 @@ describe('filterRows', () => {
     const rows = [createRow('create', []), expectedRow, createRow('error', ['A4: empty'])];
 
     expect(filterRows(rows, 'skippedCells')).toEqual([expectedRow]);
+  });
+});
+
+describe('sortRows', () => {
+  it('orders an error before an update before an unchanged row', () => {
+    const rows = [createRow('unchanged', []), createRow('update', []), createRow('error', ['A4: empty'])];
+
+    expect(sortRows(rows).map((row) => row.rowStatus)).toEqual(['error', 'update', 'unchanged']);
   });
 });
 

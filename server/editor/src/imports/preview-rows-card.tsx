@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SectionCard } from '../ui/section-card';
-import { filterRows, ROW_FILTERS, type RowFilter } from './import-rows';
+import { filterRows, ROW_FILTERS, sortRows, type RowFilter } from './import-rows';
 import type { ImportRow } from './imports-api';
 import { RowTable } from './row-table';
 
@@ -34,7 +34,7 @@ export function PreviewRowsCard({ rows, isLoading }: { rows: ImportRow[]; isLoad
             </Chip>
           ))}
         </Group>
-        <RowTable key={activeFilter} rows={filterRows(rows, activeFilter)} />
+        <RowTable key={activeFilter} rows={sortRows(filterRows(rows, activeFilter))} />
       </Box>
     </SectionCard>
   );

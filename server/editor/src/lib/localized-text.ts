@@ -1,11 +1,7 @@
 import type { Language, LocalizedText } from '../api/api-types';
 import { LANGUAGES } from './taxonomy';
 
-export { getLocalizedText } from '../../../src/common/localized-text';
-
-export function createEmptyText(): LocalizedText {
-  return { ja: '', en: '', zh: '', ko: '' };
-}
+export { createEmptyText, getLocalizedText } from '../../../src/common/localized-text';
 
 export function hasText(text: LocalizedText, language: Language): boolean {
   return text[language].trim() !== '';

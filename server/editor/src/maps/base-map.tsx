@@ -95,7 +95,7 @@ function Viewport({ points, onClick }: Pick<BaseMapProps, 'points' | 'onClick'>)
   const fitPoints = useEffectEvent(() => {
     if (points.length === 0) return;
     const bounds = latLngBounds(points);
-    // A view that staff have zoomed into stays put while they adjust what it shows.
+    // A view that staff have zoomed into does not move while they adjust what it shows.
     const isBeingAdjusted = onClick && map.getZoom() >= MIN_STREET_ZOOM && map.getBounds().contains(bounds);
     if (!isBeingAdjusted) map.fitBounds(bounds, FIT_OPTIONS);
   });

@@ -5,12 +5,15 @@ import type { ReactNode } from 'react';
 import type { Language, LocalizedText } from '../api/api-types';
 import { VISITOR_LABELS } from '../i18n/visitor-labels';
 import { getLocalizedText } from '../lib/localized-text';
+import { getThumbnailUrl } from '../lib/media';
 import classes from './phone.module.css';
 
-export function PhoneCover({ caption, children }: { caption?: string; children: ReactNode }): ReactNode {
+type PhoneCoverProps = { photoUrl: string | null | undefined; placeholder: ReactNode; caption?: string };
+
+export function PhoneCover({ photoUrl, placeholder, caption }: PhoneCoverProps): ReactNode {
   return (
     <div className={classes.cover}>
-      {children}
+      {photoUrl ? <img src={getThumbnailUrl(photoUrl)} alt="" /> : placeholder}
       {caption && <span className={classes.coverCaption}>{caption}</span>}
     </div>
   );
@@ -84,6 +87,17 @@ export function PhoneActions(): ReactNode {
       <ThumbsUp />
       <Navigation />
       <Share />
+    </div>
+  );
+}
+
+/** A picture of the app's section tabs, with the first one selected. */
+export function PhoneTabs({ titles }: { titles: string[] }): ReactNode {
+  return (
+    <div className={classes.tabs} aria-hidden>
+      {titles.map((title) => (
+        <span key={title}>{title}</span>
+      ))}
     </div>
   );
 }

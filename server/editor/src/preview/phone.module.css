@@ -79,3 +79,22 @@
     background: var(--kumoji-page);
   }
 }
+
+.tabs {
+  display: flex;
+  margin-top: 3px;
+  font-size: 10px;
+  line-height: 24px;
+  text-align: center;
+
+  & > span {
+    flex: auto;
+    border-radius: 12px;
+  }
+
+  & > :first-child {
+    background: var(--kumoji-accent-background);
+    color: var(--kumoji-accent);
+    font-weight: 700;
+  }
+}

@@ -64,7 +64,7 @@ function WeekdayChips({
     <Chip.Group multiple value={weekdays.map(String)} onChange={(values) => onChange(values.map(Number).toSorted())}>
       <Group gap={6}>
         {WEEKDAYS.map((weekday) => (
-          <Chip key={weekday} variant="light" value={String(weekday)} radius={6}>
+          <Chip key={weekday} value={String(weekday)} radius={6}>
             {formatWeekday(weekday, language)}
           </Chip>
         ))}

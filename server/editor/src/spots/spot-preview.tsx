@@ -11,17 +11,16 @@ import { isClosureActive } from '../lib/closures';
 import { parseCoordinates } from '../lib/coordinates';
 import { formatDate, formatDateRange, getToday } from '../lib/dates';
 import { getLocalizedText } from '../lib/localized-text';
-import { getThumbnailUrl } from '../lib/media';
 import { formatOpeningRule } from '../lib/opening-hours';
 import { BaseMap } from '../maps/base-map';
 import { PIN_ICON } from '../maps/markers';
-import { PhoneActions, PhoneCover, PhoneDetail, PhoneSection, PhoneSheet } from '../preview/phone-parts';
+import { PhoneActions, PhoneCover, PhoneDetail, PhoneSection, PhoneSheet, PhoneTabs } from '../preview/phone-parts';
 import { GenreIcon } from '../ui/genre-icon';
 
 export function SpotPreview({ values: spot, language }: PreviewProps<SpotValues>): ReactNode {
   const labels = VISITOR_LABELS[language];
   const getText = (text: LocalizedText): string => getLocalizedText(text, language);
-  const [coverUrl] = spot.photos;
+  const caption = [spot.photoCredits[0], spot.photos.length > 1 && `1 / ${spot.photos.length}`];
   const genre = spot.genre ?? 'sight';
   const category = [spot.genre && labels.genres[spot.genre], spot.city && labels.cities[spot.city]];
   const coordinates = parseCoordinates(spot.lat, spot.lng);
@@ -30,12 +29,10 @@ export function SpotPreview({ values: spot, language }: PreviewProps<SpotValues>
   return (
     <>
       <PhoneCover
-        caption={[spot.photoCredits[0], spot.photos.length > 1 && `1 / ${spot.photos.length}`]
-          .filter(Boolean)
-          .join(' · ')}
-      >
-        {coverUrl ? <img src={getThumbnailUrl(coverUrl)} alt="" /> : <GenreIcon genre={genre} size={48} />}
-      </PhoneCover>
+        photoUrl={spot.photos[0]}
+        placeholder={<GenreIcon genre={genre} size={48} />}
+        caption={caption.filter(Boolean).join(' · ')}
+      />
       <PhoneSheet name={spot.name} reading={spot.nameKana} isLocalPick={spot.localPick} language={language}>
         {closure && (
           <Badge color="red" fz={10}>
@@ -51,6 +48,7 @@ export function SpotPreview({ values: spot, language }: PreviewProps<SpotValues>
         <PhoneDetail icon={<Phone size={12} />} text={spot.phone} />
         <PhoneDetail icon={<Globe size={12} />} text={spot.website} />
         <PhoneActions />
+        <PhoneTabs titles={[labels.sights, labels.location, labels.access, labels.news]} />
         <PhoneSection title={labels.sights}>{getText(spot.sights)}</PhoneSection>
         <PhoneSection title={labels.location}>
           {coordinates && (

@@ -17,7 +17,10 @@ export type ContentItem<Fields> = {
   fields: Fields;
 };
 
-type SummaryFields = Omit<ContentSummary, 'id' | 'status' | 'missingLanguages' | 'warnings' | 'updatedAt'>;
+type SummaryFields = Omit<
+  ContentSummary,
+  'id' | 'status' | 'thumbnailUrl' | 'missingLanguages' | 'warnings' | 'updatedAt'
+>;
 
 /** The SQL by which the lists and the dashboard search, order and flag the items of a collection. */
 type ContentListing = {
@@ -27,6 +30,7 @@ type ContentListing = {
   searchExpressions?: SQL[];
   /** Localized columns, other than the name, whose Japanese text needs translations. */
   textColumns: PgColumn[];
+  thumbnailUrl: SQL<string | null>;
   defaultOrder: SQL[];
   /** Conditions for the warnings other than `missing_translation`. */
   warningConditions?: Partial<Record<ContentWarning, SQL>>;

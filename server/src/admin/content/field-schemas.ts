@@ -52,7 +52,3 @@ export function checkDateOrder(
   const message = { ja: '終了日は開始日以降にしてください。', en: 'The end date cannot be before the start date.' };
   context.addIssue({ code: 'custom', path: ['endDate'], params: { message } });
 }
-
-export function createEmptyText(): LocalizedText {
-  return { ja: '', en: '', zh: '', ko: '' };
-}

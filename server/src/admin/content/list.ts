@@ -29,6 +29,7 @@ export async function listItems(
     database
       .select({
         row: getTableColumns(table),
+        thumbnailUrl: contentType.thumbnailUrl,
         missingLanguages: selectMatchingValues(LANGUAGES, (language) => isMissingLanguage(contentType, language)),
         warnings: selectMatchingValues(CONTENT_WARNINGS, (warning) => hasWarning(contentType, warning, today)),
       })
@@ -39,12 +40,13 @@ export async function listItems(
       .offset((query.page - 1) * query.pageSize),
     database.$count(table, condition),
   ]);
-  const items = rows.map(({ row, missingLanguages, warnings }) => {
+  const items = rows.map(({ row, thumbnailUrl, missingLanguages, warnings }) => {
     const item = toContentItem<ContentFields>(row);
     return {
       id: item.id,
       status: getStatus(item),
       updatedAt: item.updatedAt.toISOString(),
+      thumbnailUrl,
       missingLanguages,
       warnings,
       ...contentType.getSummaryFields(item.fields),

@@ -44,7 +44,7 @@ const contentSummarySchema = z
     missingLanguages: z.array(languageSchema),
     warnings: z.array(contentWarningSchema),
     updatedAt: timestampSchema,
-    thumbnailUrl: mediaUrlSchema.optional(),
+    thumbnailUrl: mediaUrlSchema.nullable(),
     city: citySchema.optional(),
     genre: genreSchema.optional(),
     localPick: z.boolean().optional(),

@@ -5,6 +5,7 @@ import { courses, spots } from '../../database/schema.ts';
 import { createValidationError } from '../../http/api-error.ts';
 import { UNPUBLISHED_SPOT_IDS } from '../content/conditions.ts';
 import type { ContentType } from '../content/content-type.ts';
+import { selectCoverPhotoUrl } from '../spots/cover-photo.ts';
 import { SPOT_MESSAGES } from '../spots/messages.ts';
 import { courseFieldsSchema, type CourseFields } from './schemas.ts';
 
@@ -38,6 +39,7 @@ export const courseType: ContentType<CourseFields> = {
   resolveFields: resolveCourseFields,
   nameColumn: courses.title,
   textColumns: [courses.description],
+  thumbnailUrl: selectCoverPhotoUrl(sql`${courses.stopSpotIds}[1]`),
   defaultOrder: [sql`${courses.title}->>'ja' collate "C"`],
   warningConditions: { unpublished_spot: sql`${courses.stopSpotIds} && array${UNPUBLISHED_SPOT_IDS}` },
   getSummaryFields: ({ title, localPick, stopSpotIds, polyline, durationMin }) => ({

@@ -13,6 +13,7 @@ import {
   nameSchema,
   shortTextSchema,
 } from '../content/field-schemas.ts';
+import { selectCoverPhotoUrl } from '../spots/cover-photo.ts';
 import { SPOT_MESSAGES } from '../spots/messages.ts';
 
 const eventFieldsSchema = z
@@ -46,6 +47,7 @@ export const eventType: ContentType<EventFields> = {
   resolveFields: resolveEventFields,
   nameColumn: events.title,
   textColumns: [events.description, events.sourceNote],
+  thumbnailUrl: selectCoverPhotoUrl(events.venueSpotId),
   defaultOrder: [desc(events.startDate)],
   warningConditions: { unpublished_spot: sql`${events.venueSpotId} in ${UNPUBLISHED_SPOT_IDS}` },
   getSummaryFields: ({ title, city, startDate, endDate }) => ({ name: title, city, startDate, endDate }),

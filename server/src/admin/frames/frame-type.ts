@@ -47,11 +47,7 @@ export const frameType: ContentType<FrameFields> = {
   resolveFields: resolveFrameFields,
   nameColumn: frames.name,
   textColumns: [],
+  thumbnailUrl: sql`${frames.overlayUrl}`,
   defaultOrder: [asc(frames.orientation), sql`${frames.name}->>'ja' collate "C"`],
-  getSummaryFields: ({ name, overlayUrl, orientation, mascot }) => ({
-    name,
-    thumbnailUrl: overlayUrl,
-    orientation,
-    mascot,
-  }),
+  getSummaryFields: ({ name, orientation, mascot }) => ({ name, orientation, mascot }),
 };

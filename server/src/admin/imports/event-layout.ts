@@ -1,4 +1,4 @@
-import { createEmptyText } from '../content/field-schemas.ts';
+import { createEmptyText } from '../../common/localized-text.ts';
 import { eventType, type EventFields } from '../events/event-type.ts';
 import type { SpotOption } from '../spots/schemas.ts';
 import { getComparisonKey } from '../spreadsheets/cell-text.ts';

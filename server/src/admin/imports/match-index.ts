@@ -7,7 +7,7 @@ type MatchIndex<Entry> = {
   findMatches: (fields: ContentFields) => Entry[];
 };
 
-/** Groups entries by the match key of layout, so that a row is compared only with its namesakes. */
+/** Groups entries by the match key of layout, so that a row is compared only with entries of the same key. */
 export function createMatchIndex<Entry extends { fields: ContentFields }>(
   layout: SpreadsheetLayout,
   entries: Entry[],

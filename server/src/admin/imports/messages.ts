@@ -43,8 +43,8 @@ export const ROW_MESSAGES = {
     en: 'This item is retired. Restore it before updating it.',
   },
   revertedEdit: {
-    ja: 'このファイルより新しい変更があり、取り込むと元に戻ってしまいます。最新のデータを書き出してから編集してください。',
-    en: 'This would revert an edit that is newer than the file. Export the current data and edit that.',
+    ja: 'このファイルより新しい変更があり、取り込むと元に戻ってしまいます。このセルを空欄にすると、新しい変更を残したまま、ほかのセルを取り込めます。',
+    en: 'This would revert an edit that is newer than the file. Clear this cell to keep that edit and import the rest of the row.',
   },
 };
 

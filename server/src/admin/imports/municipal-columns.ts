@@ -63,6 +63,14 @@ function getHoursCells(cells: Cells, storedNote = ''): Cells {
   return storedNote && !note ? {} : { 'hoursNote.ja': joinTexts([hoursText, note], '\n') };
 }
 
+/** Hours that are not rules, such as times without days, become the note of a spot that has no other hours or note. */
+function getUnparsedHoursCells(cells: Cells, storedSpot?: SpotFields): Cells {
+  const { openingHours: text = '', 'hoursNote.ja': note } = cells;
+  const hasOtherNote = [note, storedSpot?.hoursNote.ja].some((otherText) => otherText && otherText !== text);
+  if (!text || hasOtherNote || storedSpot?.openingHours.length || parseOpeningHours(text)) return {};
+  return { openingHours: '', 'hoursNote.ja': text };
+}
+
 function formatBaseFee(text = ''): string {
   const digits = foldText(text).replace(/[\s,¥\\円]/g, '');
   if (!/^\d+(\.0)?$/.test(digits)) return text;
@@ -74,6 +82,7 @@ export function completeSpotCells(cells: Cells, storedSpot?: SpotFields): Cells 
   return {
     ...cells,
     ...getHoursCells(cells, storedSpot?.hoursNote.ja),
+    ...getUnparsedHoursCells(cells, storedSpot),
     'addressText.ja': address && joinTexts([address, cells.building], ' '),
     'feeText.ja': cells['feeText.ja'] || (storedSpot?.feeText.ja ? '' : formatBaseFee(cells.baseFee)),
   };

@@ -7,7 +7,7 @@ import type { WorksheetRow } from '../spreadsheets/read-spreadsheet.ts';
 import { getCells, type MappedFile } from './column-mapping.ts';
 import { ROW_MESSAGES } from './messages.ts';
 import { rejectRevertedEdits } from './reverted-edits.ts';
-import { createRowPlanner, type RowPlan } from './row-planner.ts';
+import { createErrorPlan, createRowPlanner, type RowPlan } from './row-planner.ts';
 import type { SpreadsheetLayout } from './layout.ts';
 
 /** Other requests run between batches; one batch takes a few milliseconds. */
@@ -27,9 +27,7 @@ export async function planImport(
   function toPlannedRow(row: WorksheetRow): PlannedRow {
     const cells = getCells(row, file.columns);
     const hasSurplusCells = row.cells.slice(file.columns.length).some(Boolean);
-    const plan: RowPlan = hasSurplusCells
-      ? { rowStatus: 'error', problems: [{ message: ROW_MESSAGES.surplusCells }] }
-      : planRow(row.rowNumber, cells);
+    const plan = hasSurplusCells ? createErrorPlan(ROW_MESSAGES.surplusCells) : planRow(row.rowNumber, cells);
     const storedName = plan.item ? contentType.getSummaryFields(plan.item.fields).name.ja : '';
     return { rowNumber: row.rowNumber, japaneseName: cells[layout.japaneseNameKey] || storedName, plan };
   }

@@ -9,7 +9,7 @@ import { getStaffLanguage } from '../staff-language.ts';
 import { exportQuerySchema, importQuerySchema, importReportSchema, spreadsheetParamsSchema } from './schemas.ts';
 import { exportSpreadsheet, importSpreadsheet } from './service.ts';
 
-const MEDIA_TYPES = { csv: 'text/csv', xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.layout' };
+const MEDIA_TYPES = { csv: 'text/csv', xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet' };
 const FILE_CONTENT = { schema: z.string().openapi({ format: 'binary' }) };
 
 const importRoute = createRoute({

@@ -1,4 +1,5 @@
 import type { ContentFields, ContentItem } from '../content/content-type.ts';
+import type { StaffText } from '../staff-language.ts';
 import { applyCells } from './apply-cells.ts';
 import { createMatchIndex } from './match-index.ts';
 import { ROW_MESSAGES } from './messages.ts';
@@ -22,12 +23,16 @@ export type RowPlan =
   | { rowStatus: 'create'; item?: undefined; fields: ContentFields; problems: RowProblem[] }
   | { rowStatus: 'unchanged' | 'error'; item?: StoredItem; problems: RowProblem[] };
 
+export function createErrorPlan(message: StaffText, item?: StoredItem): RowPlan {
+  return { rowStatus: 'error', item, problems: [{ message }] };
+}
+
 function planUpdate(layout: SpreadsheetLayout, cells: Cells, item: StoredItem): RowPlan {
   const { fields, problems } = applyCells(layout, cells, item.fields);
   if (!fields) return { rowStatus: 'error', item, problems };
   const changedColumns = layout.columns.filter((column) => column.format(fields) !== column.format(item.fields));
   if (changedColumns.length === 0) return { rowStatus: 'unchanged', item, problems };
-  if (item.retiredAt) return { rowStatus: 'error', item, problems: [{ message: ROW_MESSAGES.retiredItem }] };
+  if (item.retiredAt) return createErrorPlan(ROW_MESSAGES.retiredItem, item);
   const exportedRevision = cells.id === item.id && cells.revision ? Number(cells.revision) : undefined;
   return { rowStatus: 'update', item, fields, changedColumns, exportedRevision, problems };
 }
@@ -50,16 +55,14 @@ export function createRowPlanner(
 
   function planMatchedRow(rowNumber: number, cells: Cells, item: StoredItem): RowPlan {
     const earlierRowNumber = rowNumbersByItemId.get(item.id);
-    if (earlierRowNumber)
-      return { rowStatus: 'error', problems: [{ message: ROW_MESSAGES.duplicateRow(earlierRowNumber) }] };
+    if (earlierRowNumber) return createErrorPlan(ROW_MESSAGES.duplicateRow(earlierRowNumber));
     rowNumbersByItemId.set(item.id, rowNumber);
     return planUpdate(layout, cells, item);
   }
 
   function planNewRow(rowNumber: number, fields: ContentFields, problems: RowProblem[]): RowPlan {
     const [earlierRow] = createdRows.findMatches(fields);
-    if (earlierRow)
-      return { rowStatus: 'error', problems: [{ message: ROW_MESSAGES.duplicateRow(earlierRow.rowNumber) }] };
+    if (earlierRow) return createErrorPlan(ROW_MESSAGES.duplicateRow(earlierRow.rowNumber));
     createdRows.addEntry({ rowNumber, fields });
     return { rowStatus: 'create', fields, problems };
   }
@@ -72,8 +75,7 @@ export function createRowPlanner(
     const { fields, problems } = applyCells(layout, cells);
     if (!fields) return { rowStatus: 'error', problems };
     const matches = preferActiveItems(storedItems.findMatches(fields));
-    if (matches.length > 1)
-      return { rowStatus: 'error', problems: [{ message: ROW_MESSAGES.ambiguousMatch(matches.length) }] };
+    if (matches.length > 1) return createErrorPlan(ROW_MESSAGES.ambiguousMatch(matches.length));
     return matches[0] ? planMatchedRow(rowNumber, cells, matches[0]) : planNewRow(rowNumber, fields, problems);
   };
 }

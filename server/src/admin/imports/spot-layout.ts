@@ -1,6 +1,6 @@
 import { getDistanceMeters } from '../../common/geo.ts';
 import type { Genre } from '../../common/taxonomy.ts';
-import { createEmptyText } from '../content/field-schemas.ts';
+import { createEmptyText } from '../../common/localized-text.ts';
 import type { SpotFields } from '../spots/schemas.ts';
 import { spotType } from '../spots/spot-type.ts';
 import { getComparisonKey } from '../spreadsheets/cell-text.ts';

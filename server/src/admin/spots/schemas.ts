@@ -117,6 +117,7 @@ export const spotOptionSchema = z
     city: citySchema,
     lat: z.number(),
     lng: z.number(),
+    coverPhotoUrl: mediaUrlSchema.nullable(),
     status: contentStatusSchema,
   })
   .openapi('SpotOption');

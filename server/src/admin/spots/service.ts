@@ -6,6 +6,7 @@ import { getStatus, type ContentFields, type ContentItem } from '../content/cont
 import { findItems, getItem } from '../content/repository.ts';
 import { courseType } from '../courses/course-type.ts';
 import { eventType } from '../events/event-type.ts';
+import { COVER_PHOTO_URL } from './cover-photo.ts';
 import type { SpotOption, SpotUsages } from './schemas.ts';
 import { spotType } from './spot-type.ts';
 
@@ -13,7 +14,11 @@ import { spotType } from './spot-type.ts';
 export async function listSpotOptions(queryable: Queryable): Promise<SpotOption[]> {
   const { id, name, nameKana, genre, city, lat, lng, published, retiredAt } = spots;
   const rows = await queryable
-    .select({ option: { id, name, nameKana, genre, city, lat, lng }, retiredAt, fields: { published } })
+    .select({
+      option: { id, name, nameKana, genre, city, lat, lng, coverPhotoUrl: COVER_PHOTO_URL },
+      retiredAt,
+      fields: { published },
+    })
     .from(spots)
     .orderBy(...spotType.defaultOrder, id);
   return rows.map((row) => ({ ...row.option, status: getStatus(row) }));

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import type { Closure } from '../../../catalog/schemas.ts';
+import { createEmptyText } from '../../../common/localized-text.ts';
 import { closureFieldsSchema, type NewsFields } from '../../spots/schemas.ts';
 import { isSameClosure, sortNews } from '../../spots/news.ts';
 import { foldText } from '../../spreadsheets/cell-text.ts';
 import type { StaffLanguage } from '../../staff-language.ts';
-import { createEmptyText } from '../../content/field-schemas.ts';
 import { parseDate } from './date-cell.ts';
 import { parseEvery, splitEntries } from './list-cell.ts';
 import { CLOSURE_REASON_TERMS, parseClosureReason } from './terms.ts';
