@@ -126,6 +126,15 @@ test.describe('the form of a 1 km course', () => {
     await expect(editor.getTextbox('Distance')).toHaveValue('1.0 km');
   });
 
+  test('stores an added stop after the others', async ({ editor, api }) => {
+    const lookout = await api.createSpot('Lookout');
+
+    await editor.selectSpot('Add a stop', lookout.name.en);
+    await editor.saveForm();
+
+    expect((await api.getCourse(courseId)).stopSpotIds[2]).toBe(lookout.id);
+  });
+
   test('stores a third point when the map is clicked beside the line', async ({ page, editor, api }) => {
     await page
       .locator('.leaflet-container')
@@ -181,6 +190,16 @@ test.describe('the form of an event on 2040-08-01', () => {
     await editor.saveForm();
 
     await expect(editor.getTextbox('Start date')).toHaveValue('2041/08/01');
+  });
+
+  test('duplicates text that was saved after the form opened', async ({ page, editor }) => {
+    await editor.getTextbox('About (日本語)').fill('新米を販売します。');
+    await editor.saveForm();
+
+    await editor.selectMenuItem('Duplicate for next year');
+    await page.getByRole('heading', { name: 'New event' }).waitFor();
+
+    await expect(editor.getTextbox('About (日本語)')).toHaveValue('新米を販売します。');
   });
 });
 

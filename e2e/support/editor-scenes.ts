@@ -3,11 +3,14 @@ import { createText } from './editor-api';
 import type { EditorPage } from './editor-page';
 import { IMPORT_SCENES } from './import-scenes';
 
-type SceneFixtures = Pick<EditorFixtures, 'editor' | 'api' | 'staffMember'>;
+type SceneFixtures = Pick<EditorFixtures, 'editor' | 'api' | 'staffMember'> & { consoleErrors: string[] };
 export type Scene = (fixtures: SceneFixtures) => Promise<unknown>;
 
 const SPOT_PATH = '/spots/matsue-castle';
+const COURSE_PATH = '/courses/matsue-castle-town';
 const SPOT_LIST_URL = /\/admin\/spots\?/;
+const DASHBOARD_URL = '**/admin/dashboard';
+const COMPLETE_COUNTS = { totalCount: 12, publishedCount: 12, draftCount: 0, retiredCount: 0, warningCounts: {} };
 const TEXT_FILE = { name: 'IMG_0001.heic', mimeType: 'image/heic', buffer: Buffer.from('not an image') };
 
 async function openLoadedPage({ page, openPath, labels }: EditorPage, path: string) {
@@ -20,13 +23,21 @@ function createPageScene(path: string): Scene {
   return ({ editor }) => openLoadedPage(editor, path);
 }
 
+function createInvalidFormScene(path: string): Scene {
+  return async ({ editor }) => {
+    await editor.openPath(path);
+    await editor.submitForm();
+    await editor.page.getByRole('alert').first().waitFor();
+  };
+}
+
 async function scrollToSection(editor: EditorPage, path: string, name: string) {
   await openLoadedPage(editor, path);
   await editor.page.getByRole('region', { name, exact: true }).evaluate((section) => section.scrollIntoView());
 }
 
 /** Each screen and state of the editor, for the screenshots and the accessibility test. None publishes anything. */
-export const EDITOR_SCENES: Record<string, Scene> = {
+export const EDITOR_SCENES = {
   'sign-in': async ({ editor }) => {
     await editor.page.context().clearCookies();
     await openLoadedPage(editor, '/');
@@ -45,6 +56,18 @@ export const EDITOR_SCENES: Record<string, Scene> = {
     await editor.page.getByRole('dialog').waitFor();
   },
   dashboard: createPageScene('/'),
+  'dashboard-complete': async ({ editor }) => {
+    const json = { spots: COMPLETE_COUNTS, courses: COMPLETE_COUNTS, events: COMPLETE_COUNTS, frames: COMPLETE_COUNTS };
+    await editor.page.route(DASHBOARD_URL, (route) => route.fulfill({ json }));
+    await openLoadedPage(editor, '/');
+  },
+  'render-error': async ({ editor, consoleErrors }) => {
+    await editor.page.route(DASHBOARD_URL, (route) => route.fulfill({ json: {} }));
+    await editor.openPath('/');
+    await editor.getButton(editor.labels.errors.reload).hover();
+    // React logs the error that this scene provokes.
+    consoleErrors.length = 0;
+  },
   'not-found': createPageScene('/spots/unknown'),
   'spot-list': createPageScene('/spots'),
   'spot-list-selection': async ({ editor, api }) => {
@@ -69,10 +92,7 @@ export const EDITOR_SCENES: Record<string, Scene> = {
   spot: createPageScene('/spots/inasa-no-hama'),
   'spot-location': ({ editor }) => scrollToSection(editor, SPOT_PATH, editor.labels.spot.location),
   'spot-new': createPageScene('/spots/new'),
-  'spot-invalid': async ({ editor }) => {
-    await editor.openPath('/spots/new');
-    await editor.submitForm();
-  },
+  'spot-invalid': createInvalidFormScene('/spots/new'),
   'spot-upload-refused': async ({ editor }) => {
     await scrollToSection(editor, '/spots/new', editor.labels.spot.location);
     await editor.uploadFiles(TEXT_FILE);
@@ -98,6 +118,11 @@ export const EDITOR_SCENES: Record<string, Scene> = {
     await editor.selectMenuItem(editor.labels.history.title);
     await editor.getButton(editor.labels.history.restore).waitFor();
   },
+  'spot-history-empty': async ({ editor }) => {
+    await editor.openPath(SPOT_PATH);
+    await editor.selectMenuItem(editor.labels.history.title);
+    await editor.page.getByText(editor.labels.history.empty).waitFor();
+  },
   'spot-retire': async ({ editor }) => {
     await editor.openPath(SPOT_PATH);
     await editor.selectMenuItem(editor.labels.retirement.retire);
@@ -115,7 +140,13 @@ export const EDITOR_SCENES: Record<string, Scene> = {
   'spot-sign': createPageScene(`${SPOT_PATH}/sign`),
   'course-list': createPageScene('/courses'),
   'course-new': createPageScene('/courses/new'),
-  course: ({ editor }) => scrollToSection(editor, '/courses/matsue-castle-town', editor.labels.fields.stopSpotIds),
+  course: ({ editor }) => scrollToSection(editor, COURSE_PATH, editor.labels.fields.stopSpotIds),
+  'course-distant-stop': async ({ editor }) => {
+    await editor.openPath(COURSE_PATH);
+    await editor.page.getByRole('combobox', { name: editor.labels.course.addStop }).fill('月照寺');
+    await editor.page.getByRole('option').click();
+    await editor.page.getByRole('alert').scrollIntoViewIfNeeded();
+  },
   'event-list': createPageScene('/events'),
   event: async ({ editor }) => {
     await editor.openPath('/events/sample-castle-lanterns');
@@ -127,11 +158,17 @@ export const EDITOR_SCENES: Record<string, Scene> = {
   },
   'frame-list': createPageScene('/frames'),
   frame: async ({ editor, api }) => openLoadedPage(editor, `/frames/${(await api.createFrame('Spring')).id}`),
-  'frame-invalid': async ({ editor }) => {
-    await editor.openPath('/frames/new');
-    await editor.submitForm();
-  },
+  'frame-invalid': createInvalidFormScene('/frames/new'),
   'closure-list': createPageScene('/closures'),
+  'closure-list-empty': async ({ editor }) => {
+    await editor.page.route('**/admin/closures', (route) => route.fulfill({ json: { items: [] } }));
+    await openLoadedPage(editor, '/closures');
+  },
+  'closure-end': async ({ editor }) => {
+    await editor.openPath('/closures');
+    await editor.page.getByRole('link', { name: editor.labels.cities.izumo }).first().waitFor();
+    await editor.getButton(editor.labels.closures.end).first().click();
+  },
   'closure-new': async ({ editor }) => {
     await editor.openPath('/closures/new');
     await editor.selectOption(editor.labels.fields.city, editor.labels.cities.sakaiminato);
@@ -143,4 +180,4 @@ export const EDITOR_SCENES: Record<string, Scene> = {
     await editor.getButton(editor.labels.staff.add).click();
   },
   ...IMPORT_SCENES,
-};
+} satisfies Record<string, Scene>;

@@ -1,8 +1,9 @@
+import type { Page } from '@playwright/test';
+
 import { createEditorApi, createToken, type EditorApi } from './editor-api';
 import { createEditorPage, type EditorPage } from './editor-page';
 import { test as appTest, expect } from './fixtures';
 import { createPreviewApp, type PreviewApp } from './preview-app';
-import type { Page } from '@playwright/test';
 
 export const DESKTOP_VIEWPORT = { width: 1440, height: 900 };
 export const TABLET_VIEWPORT = { width: 820, height: 1180 };
@@ -31,6 +32,8 @@ let administratorToken: string | undefined;
 
 export const test = appTest.extend<EditorFixtures & SecondPageFixtures>({
   viewport: DESKTOP_VIEWPORT,
+  // Actions would wait for each transition, and axe would measure the contrast of a dialog that is still fading in.
+  contextOptions: { reducedMotion: 'reduce' },
 
   suffix: ({ api }, provide) => provide(api.suffix),
 

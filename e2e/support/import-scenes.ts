@@ -43,7 +43,7 @@ function createTrackScene(...lines: Position[][]): Scene {
   };
 }
 
-export const IMPORT_SCENES: Record<string, Scene> = {
+export const IMPORT_SCENES = {
   'import-file': async ({ editor }) => {
     await editor.openPath('/spots/import');
     await editor.page.getByText(editor.labels.imports.file.choose).waitFor();
@@ -84,4 +84,4 @@ export const IMPORT_SCENES: Record<string, Scene> = {
     [139.76, 35.68],
     [139.77, 35.69],
   ]),
-};
+} satisfies Record<string, Scene>;
