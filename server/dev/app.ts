@@ -1,7 +1,9 @@
 import { cors } from 'hono/cors';
 import { createApp } from '../src/app.ts';
 import type { Dependencies } from '../src/dependencies.ts';
+import { handleError } from '../src/http/error-handler.ts';
 import { createRouter, type Router } from '../src/http/router.ts';
+import { getAllowedOrigin, requireLoopbackClient } from './local-access.ts';
 
 export type SignInCode = { email: string; code: string };
 
@@ -10,7 +12,13 @@ export function createDevelopmentApp(dependencies: Dependencies, signInCodes: Si
   const productionApp = createApp(dependencies);
   const { oauth } = dependencies.config;
   const app = createRouter();
-  app.use(cors({ exposeHeaders: ['ETag', 'Retry-After'] }));
+  app.onError(handleError);
+  app.use(cors({ origin: getAllowedOrigin, exposeHeaders: ['ETag', 'Retry-After'] }));
+
+  // The port is open to the local network for phones, and anyone who reads a code can sign in as its recipient.
+  app.use('/dev/sign-in-codes', requireLoopbackClient);
+  // The staff logins are well known, and the raised rate limits would let their codes be guessed.
+  app.use('/admin/*', requireLoopbackClient);
 
   app.get('/dev/sign-in-codes', (context) => {
     const email = context.req.query('email')?.trim().toLowerCase();

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 const MIN_SECRET_LENGTH = 32;
-const LOOPBACK_HOSTNAMES = ['localhost', '127.0.0.1', '[::1]'];
+export const LOOPBACK_HOSTNAMES = ['localhost', '127.0.0.1', '[::1]'];
 
 type Environment = Record<string, string | undefined>;
 
