@@ -8,6 +8,7 @@ export const MAX_IMAGE_BYTES = MAX_IMAGE_MEGABYTES * 1024 * 1024;
 const SUPPORTED_FORMATS = ['jpeg', 'png', 'webp'];
 const DETAIL_BOUNDS = { width: 1600, height: 1600, fit: 'inside', withoutEnlargement: true } as const;
 const LIST_BOUNDS = { width: 480, height: 640, fit: 'inside', withoutEnlargement: true } as const;
+const LINK_PREVIEW_DIMENSIONS = { width: 1200, height: 630 };
 const FRAME_DIMENSIONS = { portrait: { width: 1536, height: 2048 }, landscape: { width: 2048, height: 1536 } };
 const FRAME_ASPECT_RATIO_TOLERANCE = 0.01;
 const MIN_FRAME_TRANSPARENT_FRACTION = 0.1;
@@ -71,4 +72,9 @@ export async function processImage(input: Buffer, kind: ImageKind): Promise<Proc
   } catch (error) {
     throw error instanceof ApiError ? error : createImageError('unsupported_image');
   }
+}
+
+/** Crops input for Open Graph, as JPEG, because several messengers show no preview for WebP. */
+export function createLinkPreview(input: Buffer): Promise<Buffer> {
+  return sharp(input).resize(LINK_PREVIEW_DIMENSIONS).flatten({ background: 'white' }).jpeg().toBuffer();
 }

@@ -3,15 +3,16 @@ import { LANGUAGES } from '../common/taxonomy.ts';
 import type { PageContext } from './page-context.ts';
 import { TRANSLATIONS } from './translations/index.ts';
 
-export const DEFAULT_COVER_PATH = '/static/default-cover.webp';
+export const DEFAULT_COVER_PATH = '/static/default-cover.jpg';
 
 /** The `html` tag escapes every interpolated string. */
 export type Html = ReturnType<typeof html>;
 
-type PageMetadata = { title: string; description: string; coverPath?: string };
+type PageMetadata = { title: string; description: string; photoPath?: string };
 
-function renderHead(page: PageContext, { title, description, coverPath = DEFAULT_COVER_PATH }: PageMetadata): Html {
+function renderHead(page: PageContext, { title, description, photoPath }: PageMetadata): Html {
   const { config, language, path, translations } = page;
+  const linkPreviewPath = photoPath ? `${photoPath}/link-preview.jpg` : DEFAULT_COVER_PATH;
   return html`<head>
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
@@ -21,7 +22,7 @@ function renderHead(page: PageContext, { title, description, coverPath = DEFAULT
     <meta property="og:site_name" content="${translations.appName}" />
     <meta property="og:title" content="${title}" />
     <meta property="og:description" content="${description}" />
-    <meta property="og:image" content="${config.publicUrl}${coverPath}" />
+    <meta property="og:image" content="${config.publicUrl}${linkPreviewPath}" />
     <meta property="og:url" content="${config.publicUrl}${path}?lang=${language}" />
     <meta name="twitter:card" content="summary_large_image" />
     <link rel="icon" href="/static/icon.png" />

@@ -23,7 +23,7 @@ async function getServedMetadata(url: string) {
 
 describe('storeImage for a photo', () => {
   it.each(['jpeg', 'webp'] as const)(
-    'stores a 400×300 %s with orientation 6 and GPS tags upright and bare',
+    'stores a 400×300 %s with orientation 6 and GPS tags upright and without metadata',
     async (format) => {
       const exif = { IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '35/1 28/1 30/1' } };
       const input = await createImage(400, 300)
@@ -133,6 +133,16 @@ describe('GET /media/:id', () => {
     const response = await sendRequest('GET', '/media/unknown');
 
     expect(response.status).toBe(404);
+  });
+});
+
+describe('GET /media/:id/link-preview.jpg', () => {
+  it('crops a portrait photo to a 1200×630 JPEG', async () => {
+    const { url } = await storePhoto(300, 400);
+
+    const metadata = await getServedMetadata(`${url}/link-preview.jpg`);
+
+    expect(metadata).toMatchObject({ format: 'jpeg', width: 1200, height: 630 });
   });
 });
 

@@ -18,10 +18,22 @@ describe('GET /share/spots/:id', () => {
     const { body } = await sendRequest('GET', '/share/spots/castle?lang=en');
 
     expect(body).toContain('<meta property="og:title" content="Matsue Castle" />');
-    expect(body).toContain('<meta property="og:image" content="https://guide.example.test/media/abc" />');
+    expect(body).toContain(
+      '<meta property="og:image" content="https://guide.example.test/media/abc/link-preview.jpg" />',
+    );
     expect(body).toContain(
       '<meta property="og:url" content="https://guide.example.test/share/spots/castle?lang=en" />',
     );
+  });
+
+  it('has a JPEG og:image for a spot without photos', async () => {
+    await insertSpot(database, { id: 'castle' });
+    const { body } = await sendRequest('GET', '/share/spots/castle');
+    const imageUrl = new URL(String(/og:image" content="(.+?)"/.exec(body)?.[1]));
+
+    const { headers } = await sendRequest('GET', imageUrl.pathname);
+
+    expect(headers.get('Content-Type')).toBe('image/jpeg');
   });
 
   it('links to the spot in the app and to the configured store', async () => {
@@ -47,21 +59,6 @@ describe('GET /share/spots/:id', () => {
     });
 
     expect(body).toContain(`<h1>${expectedTitle}</h1>`);
-  });
-
-  it('escapes staff text', async () => {
-    const markup = '"><script>alert(1)</script>';
-    await insertSpot(database, {
-      id: 'castle',
-      name: createText(markup),
-      sights: createText(markup),
-      photoCredits: [markup],
-    });
-
-    const { body } = await sendRequest('GET', '/share/spots/castle');
-
-    expect(body).not.toContain('<script>');
-    expect(body).toContain('&quot;&gt;&lt;script&gt;');
   });
 
   it('shows a current closure and omits an expired one', async () => {
@@ -128,6 +125,48 @@ describe('GET /share/events/:id', () => {
 
     expect(body).toContain('>August 1, 2020 · Matsue<');
     expect(body).toContain('This event has ended.');
+  });
+});
+
+describe('escaping', () => {
+  const markup = '"><script>alert(1)</script>';
+  const escapedMarkup = '&quot;&gt;&lt;script&gt;';
+  const text = createText(markup, { en: `${markup} in English` });
+
+  it.each(['spots', 'courses', 'events'])('escapes every staff text under /share/%s', async (collection) => {
+    await insertSpot(database, {
+      id: 'item',
+      name: text,
+      addressText: text,
+      sights: text,
+      access: text,
+      hoursNote: text,
+      feeText: text,
+      phone: markup,
+      website: `https://example.test/${markup}`,
+      photoCredits: [markup],
+      news: [{ id: 'news', body: text, postedAt: '2027-01-01', closure: null }],
+    });
+    await insertCourse(database, { id: 'item', title: text, description: text, stopSpotIds: ['item', 'other'] });
+    await insertEvent(database, { id: 'item', title: text, description: text, sourceNote: text, venueSpotId: 'item' });
+
+    const { body } = await sendRequest('GET', `/share/${collection}/item`);
+
+    expect(body).not.toContain('<script>');
+    expect(body).toContain(escapedMarkup);
+  });
+
+  it('escapes the address that the deletion form repeats', async () => {
+    const { body } = await sendRequest('POST', '/account-deletion', { body: new URLSearchParams({ email: markup }) });
+
+    expect(body).toContain(`value="${escapedMarkup}`);
+  });
+
+  it('escapes the path that the 404 page repeats', async () => {
+    const { body } = await sendRequest('GET', `/share/spots/${encodeURIComponent(markup)}`);
+
+    expect(body).toContain('This page is not in the guide');
+    expect(body).not.toContain('<script>');
   });
 });
 

@@ -13,7 +13,7 @@ const SEED = Number(process.env.FUZZ_SEED ?? 1);
 const RUNS_PER_FIELD = Number(process.env.FUZZ_RUNS_PER_FIELD ?? 8);
 
 // Their valid requests need a stored image, a mailed code and an OAuth provider.
-const PATHS_WITHOUT_VALID_REQUEST = ['/media/{id}', '/auth/verify', '/me/social-link'];
+const PATHS_WITHOUT_VALID_REQUEST = ['/media/{id}', '/media/{id}/link-preview.jpg', '/auth/verify', '/me/social-link'];
 
 const malformedValue = fc.oneof(
   fc.constantFrom('a\0b', '\ud800', 'x'.repeat(5_000), '', '%_\\', "'; --", '__proto__'),
