@@ -84,8 +84,9 @@ export function createSavedLocationRoutes(dependencies: Dependencies): Router {
   });
 
   router.openapi(mergeRoute, async (context) => {
-    const { items } = context.req.valid('json');
-    return context.json(await mergeSavedLocations(database, context.get('user').id, items), 200);
+    const createdAt = clock.now().toISOString();
+    const locations = context.req.valid('json').items.map((item) => ({ createdAt, ...item }));
+    return context.json(await mergeSavedLocations(database, context.get('user').id, locations), 200);
   });
 
   return router;

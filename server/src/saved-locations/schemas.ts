@@ -15,7 +15,9 @@ export const savedLocationSchema = z
 export const savedLocationParamsSchema = z.object({ id: savedLocationIdSchema });
 export const savedLocationBodySchema = z.object({ ...editableFields, createdAt: timestampSchema.optional() });
 export const savedLocationListSchema = z.object({ items: z.array(savedLocationSchema) });
-export const mergeBodySchema = z.object({ items: z.array(savedLocationSchema).max(MAX_MERGE_ITEM_COUNT) });
+export const mergeBodySchema = z.object({
+  items: z.array(savedLocationBodySchema.extend({ id: savedLocationIdSchema })).max(MAX_MERGE_ITEM_COUNT),
+});
 export const mergeResultSchema = savedLocationListSchema.extend({
   rejectedIds: z.array(savedLocationIdSchema).openapi({ description: 'The items that exceeded the limit of 200.' }),
 });

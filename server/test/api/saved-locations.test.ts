@@ -137,6 +137,14 @@ describe('POST /saved-locations/merge', () => {
     expect(body.items).toHaveLength(expectedCount);
   });
 
+  it('accepts an item without createdAt, as PUT does', async () => {
+    const { createdAt, ...item } = createLocation();
+
+    const { body } = await sendRequest('POST', '/saved-locations/merge', { token, body: { items: [item] } });
+
+    expect(body.items).toEqual([{ ...item, createdAt: expect.any(String) }]);
+  });
+
   it('keeps a later rename when the merge is retried', async () => {
     const location = createLocation();
     await mergeLocations([location]);
