@@ -5,6 +5,8 @@ import { ApiError, createUnauthorizedError } from '../http/api-error.ts';
 import type { AppEnv } from '../http/router.ts';
 import { prepareFindTokenUser } from './tokens.ts';
 
+const CACHEABLE_METHODS = ['GET', 'HEAD'];
+
 export function getBearerToken(context: Context): string | undefined {
   return /^Bearer (\S+)$/i.exec(context.req.header('Authorization') ?? '')?.[1];
 }
@@ -18,7 +20,8 @@ export function requireUser({ database, clock }: Dependencies, getToken = getBea
     if (!user) throw createUnauthorizedError();
     context.set('user', user);
     context.set('token', token);
-    context.header('Cache-Control', 'no-store');
+    // Caches store no response to a write, and omitting the header lets Hono skip building a Headers object.
+    if (CACHEABLE_METHODS.includes(context.req.method)) context.header('Cache-Control', 'no-store');
     await next();
   };
 }

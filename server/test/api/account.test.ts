@@ -7,6 +7,16 @@ import { setUpTestApp } from '../support/test-app.ts';
 
 const { database, sendRequest } = setUpTestApp();
 
+describe('GET /me', () => {
+  it('forbids caching', async () => {
+    const { token } = await insertUser(database);
+
+    const { headers } = await sendRequest('GET', '/me', { token });
+
+    expect(headers.get('Cache-Control')).toBe('no-store');
+  });
+});
+
 describe('PATCH /me', () => {
   it('changes only the given field', async () => {
     const { token } = await insertUser(database, { displayName: 'Traveler', uiLanguage: 'en' });
