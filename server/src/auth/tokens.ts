@@ -8,7 +8,7 @@ import type { Clock } from '../dependencies.ts';
 const TOKEN_LENGTH_BYTES = 32;
 const TOKEN_LIFETIME_MS = 180 * 24 * 60 * 60 * 1000;
 
-function hashToken(token: string): string {
+export function hashToken(token: string): string {
   return hash('sha256', token);
 }
 
