@@ -1,12 +1,15 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
-import { memoize } from 'es-toolkit';
+import { limitAsync, memoize } from 'es-toolkit';
 import { runContentTransaction } from '../catalog/content-transaction.ts';
 import type { Database } from '../database/client.ts';
 import { courses, frames, spots, type ContentTable } from '../database/schema.ts';
 import type { ImageKind } from '../media/process-image.ts';
 import { storeImage } from '../media/service.ts';
 import { readSeedFiles, SEED_DIRECTORY, type SeedFiles } from './seed-files.ts';
+
+// Opening a database connection needs libuv's thread pool, and can time out behind a long queue of images.
+const MAX_CONCURRENT_IMAGE_COUNT = 3;
 
 type InsertedCounts = Record<keyof SeedFiles, number>;
 
@@ -26,24 +29,25 @@ function createImageLoader(
   directory: string,
   kind: ImageKind,
 ): (fileName: string) => Promise<string> {
-  return memoize(async (fileName: string) => {
-    const { url } = await storeImage(database, await readFile(path.join(directory, fileName)), kind);
+  async function storeFile(fileName: string): Promise<string> {
+    const { url } = await storeImage(database, await readFile(path.join(SEED_DIRECTORY, directory, fileName)), kind);
     return url;
-  });
+  }
+  return memoize(limitAsync(storeFile, MAX_CONCURRENT_IMAGE_COUNT));
 }
 
 /**
  * Publishes the starter items whose IDs are not stored yet. Retired items keep their rows, so running this again
  * never overwrites or restores anything that an editor changed.
  */
-export async function seedDatabase(database: Database, seedDirectory = SEED_DIRECTORY): Promise<InsertedCounts> {
-  const seedFiles = await readSeedFiles(seedDirectory);
+export async function seedDatabase(database: Database): Promise<InsertedCounts> {
+  const seedFiles = await readSeedFiles();
   const newSpots = await omitStoredItems(database, spots, seedFiles.spots);
   const newCourses = await omitStoredItems(database, courses, seedFiles.courses);
   const newFrames = await omitStoredItems(database, frames, seedFiles.frames);
 
-  const loadPhoto = createImageLoader(database, path.join(seedDirectory, 'images'), 'photo');
-  const loadOverlay = createImageLoader(database, path.join(seedDirectory, 'frames'), 'frame');
+  const loadPhoto = createImageLoader(database, 'images', 'photo');
+  const loadOverlay = createImageLoader(database, 'frames', 'frame');
   const spotRows = await Promise.all(
     newSpots.map(async ({ images, ...spot }) => ({
       ...spot,

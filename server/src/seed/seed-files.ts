@@ -39,15 +39,15 @@ async function readItems<Item>(filePath: string, itemSchema: z.ZodType<Item>): P
   return result.data;
 }
 
-export async function readSeedFiles(seedDirectory: string): Promise<SeedFiles> {
-  const spotDirectory = path.join(seedDirectory, 'spots');
+export async function readSeedFiles(): Promise<SeedFiles> {
+  const spotDirectory = path.join(SEED_DIRECTORY, 'spots');
   const spotFileNames = (await readdir(spotDirectory)).filter((fileName) => fileName.endsWith('.json'));
   const spotLists = await Promise.all(
     spotFileNames.map((fileName) => readItems(path.join(spotDirectory, fileName), seedSpotSchema)),
   );
   return {
     spots: spotLists.flat(),
-    courses: await readItems(path.join(seedDirectory, 'courses.json'), seedCourseSchema),
-    frames: await readItems(path.join(seedDirectory, 'frames.json'), seedFrameSchema),
+    courses: await readItems(path.join(SEED_DIRECTORY, 'courses.json'), seedCourseSchema),
+    frames: await readItems(path.join(SEED_DIRECTORY, 'frames.json'), seedFrameSchema),
   };
 }
