@@ -1,4 +1,3 @@
-import { spawnSync } from 'node:child_process';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -8,9 +7,6 @@ import { createCatalogReplica } from '../support/catalog-replica.ts';
 import { insertSpot, updateSpot } from '../support/fixtures.ts';
 import { createAppClient, setUpTestApp } from '../support/test-app.ts';
 import { createEmptyDatabase } from '../support/test-database.ts';
-
-// A machine whose PostgreSQL runs in a container may lack them.
-const hasClientPrograms = spawnSync('pg_dump', ['--version']).status === 0;
 
 const { database, dependencies, sendRequest } = setUpTestApp();
 
@@ -22,7 +18,7 @@ async function createBackup() {
   return filePath;
 }
 
-describe.runIf(hasClientPrograms)('restoreDatabase', () => {
+describe('restoreDatabase', () => {
   it('gives the restored catalog to a device that synced after the backup, even when revisions repeat', async () => {
     let sendToCurrentServer = sendRequest;
     const replica = createCatalogReplica((method, url) => sendToCurrentServer(method, url));

@@ -6,6 +6,9 @@ import { insertUser } from '../support/fixtures.ts';
 import { startServerProcess, type ServerProcess } from '../support/server-process.ts';
 import { setUpTestDatabase } from '../support/test-database.ts';
 
+// Several times the pool's size, so that one leaked connection per failure would exhaust it.
+const MIN_FAILURE_COUNT = 50;
+
 const { database, databaseUrl } = setUpTestDatabase();
 const databaseName = getDatabaseName(databaseUrl);
 let server: ServerProcess;
@@ -24,6 +27,24 @@ async function endOutage() {
   await runMaintenanceQuery(databaseUrl, `alter database ${databaseName} allow_connections true`);
 }
 
+/** Returns the statuses of the requests that failed. */
+async function terminateConnectionsUnderLoad() {
+  const { token } = await insertUser(database);
+  const options = { token, body: { label: 'Hotel', lat: 35, lng: 133 } };
+  const failureStatuses: number[] = [];
+
+  const load = runConcurrently(20, async () => {
+    const path = `/saved-locations/${randomUUID()}`;
+    while (failureStatuses.length < MIN_FAILURE_COUNT) {
+      const { status } = await server.sendRequest('PUT', path, options);
+      if (status !== 200) failureStatuses.push(status);
+    }
+  });
+  while (failureStatuses.length < MIN_FAILURE_COUNT) await terminateServerConnections();
+  await load;
+  return failureStatuses;
+}
+
 beforeAll(async () => {
   server = await startServerProcess({ DATABASE_URL: databaseUrl, PGAPPNAME: 'server' });
 });
@@ -36,7 +57,7 @@ describe('while PostgreSQL refuses connections', () => {
     ['GET', '/spots', undefined],
     ['GET', '/me', undefined],
     ['POST', '/auth/code', { email: 'visitor@example.test', language: 'en' }],
-  ])('answers %s %s with 503', async (method, path, body) => {
+  ])('responds 503 to %s %s', async (method, path, body) => {
     await startOutage();
 
     const response = await server.sendRequest(method, path, { token: 'token', body });
@@ -44,7 +65,7 @@ describe('while PostgreSQL refuses connections', () => {
     expect(response).toMatchObject({ status: 503, body: { code: 'service_unavailable' } });
   });
 
-  it('answers a shared link with an error page', async () => {
+  it('responds to a shared link with an error page', async () => {
     await startOutage();
 
     const response = await server.sendRequest('GET', '/share/spots/castle');
@@ -63,20 +84,10 @@ describe('recovery', () => {
     await expect.poll(() => server.sendRequest('GET', '/spots')).toMatchObject({ status: 200 });
   });
 
-  it('answers only 200 or 503, and recovers, when connections are terminated during transactions', async () => {
-    const { token } = await insertUser(database);
-    const options = { token, body: { label: 'Hotel', lat: 35, lng: 133 } };
-    const statuses = new Set<number>();
-    let remainingTerminationCount = 15;
+  it('responds only 200 or 503, and recovers, when connections are terminated during transactions', async () => {
+    const failureStatuses = await terminateConnectionsUnderLoad();
 
-    const load = runConcurrently(20, async () => {
-      const path = `/saved-locations/${randomUUID()}`;
-      while (remainingTerminationCount > 0) statuses.add((await server.sendRequest('PUT', path, options)).status);
-    });
-    for (; remainingTerminationCount > 0; remainingTerminationCount--) await terminateServerConnections();
-    await load;
-
-    expect([...statuses].filter((status) => status !== 200)).toEqual([503]);
+    expect(new Set(failureStatuses)).toEqual(new Set([503]));
     await expect.poll(() => server.sendRequest('GET', '/health')).toMatchObject({ status: 200 });
   });
 });
