@@ -1,7 +1,8 @@
+import { sql } from 'drizzle-orm';
 import { describe, expect, it, vi } from 'vitest';
 import { setUpTestApp } from '../support/test-app.ts';
 
-const { dependencies, logLines, sendRequest } = setUpTestApp();
+const { database, dependencies, logLines, sendRequest } = setUpTestApp();
 
 describe('error responses', () => {
   it.each([
@@ -15,13 +16,13 @@ describe('error responses', () => {
     },
     { input: 'plain text', contentType: 'text/plain', body: 'hello', status: 415, code: 'unsupported_media_type' },
     { input: 'an empty object', contentType: 'application/json', body: '{}', status: 422, code: 'validation_failed' },
-  ])('answers $input with $status $code', async ({ contentType, body, status, code }) => {
+  ])('responds $status $code to $input', async ({ contentType, body, status, code }) => {
     const response = await sendRequest('POST', '/auth/code', { body, headers: { 'Content-Type': contentType } });
 
     expect(response).toMatchObject({ status, body: { code, message: expect.stringMatching(/\w/) } });
   });
 
-  it('answers an unknown path with 404 not_found', async () => {
+  it('responds 404 not_found to an unknown path', async () => {
     const response = await sendRequest('GET', '/unknown');
 
     expect(response).toMatchObject({ status: 404, body: { code: 'not_found', message: 'No route for GET /unknown' } });
@@ -37,5 +38,17 @@ describe('error responses', () => {
     expect(response).toMatchObject({ status: 500, body: { code: 'internal_error' } });
     expect(response.body.message).not.toContain('internal detail');
     expect(logLines.join('')).toContain('internal detail');
+  });
+});
+
+describe('a logged database error', () => {
+  it('has neither the query parameters nor the address that PostgreSQL quotes', async () => {
+    const query = database.execute(sql`select ${'private label'}::text, ${'visitor@example.test'}::uuid`);
+    const error = await query.catch((rejection: unknown) => rejection);
+
+    dependencies.logger.error({ error });
+
+    expect(logLines.join('')).toContain('[email]');
+    expect(logLines.join('')).not.toMatch(/private label|visitor@/);
   });
 });
