@@ -2,6 +2,8 @@ import { randomBytes } from 'node:crypto';
 import pg from 'pg';
 import { DEVELOPMENT_DATABASE_URL } from './environment.ts';
 
+const CONNECTION_TIMEOUT_MS = 15_000;
+
 function replaceDatabaseName(databaseUrl: string, databaseName: string): string {
   const url = new URL(databaseUrl);
   url.pathname = `/${databaseName}`;
@@ -20,7 +22,7 @@ export async function runMaintenanceQuery(
 ): Promise<pg.QueryResult> {
   const client = new pg.Client({
     connectionString: replaceDatabaseName(databaseUrl, 'postgres'),
-    connectionTimeoutMillis: 15_000,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
   });
   await client.connect();
   try {

@@ -1,5 +1,6 @@
 import type { OpeningRule } from '../../src/catalog/schemas.ts';
 import { addDays } from '../../src/common/japan-date.ts';
+import { createEmptyText } from '../../src/common/localized-text.ts';
 import type { SpotRow } from '../../src/database/schema.ts';
 
 const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];
@@ -98,7 +99,7 @@ export function getSampleSpotChanges(today: string): Record<string, Partial<Spot
       news: [
         {
           id: 'sample-maintenance-closure',
-          body: { ja: '', en: '', zh: '', ko: '' },
+          body: createEmptyText(),
           postedAt: addDays(today, -20),
           closure: { reason: 'maintenance', startDate: addDays(today, -14), endDate: null },
         },

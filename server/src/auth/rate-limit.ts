@@ -8,7 +8,7 @@ const WINDOW_SECONDS = 60 * 60;
 type RateLimit = {
   /** Counts one request; throws 429 above the limit. */
   consume: () => Promise<void>;
-  /** Takes back one counted request. */
+  /** Subtracts one request from the count. */
   refund: () => Promise<void>;
 };
 

@@ -64,7 +64,7 @@ export async function sendSignInCode(
 }
 
 /**
- * Spends the code and returns the language in which it was requested; throws 401 unless it is valid. One conditional
+ * Consumes the code and returns the language of its request; throws 401 unless it is valid. One conditional
  * UPDATE counts the attempt and compares the code, so concurrent requests cannot reuse it or exceed the attempts.
  */
 export async function consumeSignInCode(

@@ -16,7 +16,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import type { Course, OpeningRule, SpotNews } from '../catalog/schemas.ts';
-import type { LocalizedText } from '../common/localized-text.ts';
+import { createEmptyText, type LocalizedText } from '../common/localized-text.ts';
 import { CITIES, COLLECTIONS, GENRES, ORIENTATIONS } from '../common/taxonomy.ts';
 import { users } from './account-tables.ts';
 
@@ -26,7 +26,7 @@ export const orientationEnum = pgEnum('orientation', ORIENTATIONS);
 export const collectionEnum = pgEnum('collection', COLLECTIONS);
 
 const bytea = customType<{ data: Buffer }>({ dataType: () => 'bytea' });
-const EMPTY_TEXT: LocalizedText = { ja: '', en: '', zh: '', ko: '' };
+const EMPTY_TEXT = createEmptyText();
 
 /** One row. `revision` counts content transactions; `epoch` changes when a backup is restored. */
 export const catalogState = pgTable(

@@ -3,11 +3,11 @@ import type { UserRow } from '../database/schema.ts';
 import { createValidationError } from './api-error.ts';
 import { getFieldErrors } from './field-errors.ts';
 
-/** `requireUser` and `requireRole` set both variables. */
+/** `requireUser` sets both variables. */
 export type AppEnv = { Variables: { user: UserRow; token: string } };
 export type Router = OpenAPIHono<AppEnv>;
 
-/** Returns a router that answers a request which fails its route's schemas with 422 and fieldErrors. */
+/** Returns a router that responds with 422 and fieldErrors to a request that fails its route's schemas. */
 export function createRouter(): Router {
   return new OpenAPIHono<AppEnv>({
     defaultHook: (result) => {

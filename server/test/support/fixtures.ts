@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { eq } from 'drizzle-orm';
 import { issueToken } from '../../src/auth/tokens.ts';
 import { runContentTransaction } from '../../src/catalog/content-transaction.ts';
 import type { LocalizedText } from '../../src/common/localized-text.ts';
@@ -15,7 +16,6 @@ import {
   type SpotRow,
   type UserRow,
 } from '../../src/database/schema.ts';
-import { eq } from 'drizzle-orm';
 
 export function createText(ja: string, translations: Partial<LocalizedText> = {}): LocalizedText {
   return { ja, en: '', zh: '', ko: '', ...translations };
