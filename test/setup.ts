@@ -8,5 +8,11 @@ jest.mock('@lodev09/react-native-true-sheet', () =>
 );
 jest.mock('expo-crypto', () => ({ randomUUID: () => crypto.randomUUID() }));
 jest.mock('lottie-react-native', () => 'LottieView');
+// expo-router's test library substitutes Reanimated's mock, whose styles update only on a render.
+jest.mock('react-native-reanimated/mock', () => ({
+  __esModule: true,
+  ...jest.requireActual<object>('react-native-reanimated'),
+}));
 
-failOnConsole();
+// react-native-zoom-toolkit passes dependency arrays to Reanimated's hooks, which ignore them on a phone.
+failOnConsole({ silenceMessage: (message) => message.includes('Dependencies should only be used on the web') });

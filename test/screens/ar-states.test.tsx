@@ -10,9 +10,6 @@ import { createFakeDevice } from '@test/fake-device';
 import { IZUMOSHI_STATION } from '@test/fakes/location';
 import { advanceTime, pressControl } from '@test/render-app';
 
-// expo-router's test library substitutes Reanimated's mock, whose styles update only on a render.
-jest.mock('react-native-reanimated/mock', () => jest.requireActual<object>('react-native-reanimated'));
-
 const IDS_TO_THE_NORTH = ['Shrine', 'Soba shop'];
 const IDS_IN_RANGE = ['Shrine', 'Museum', 'Onsen', 'Soba shop'];
 

@@ -9,9 +9,6 @@ import { createSavedLocation } from '@test/fixtures';
 import { pressControl, restartApp } from '@test/render-app';
 import { createClosureNews } from '@test/spot-fixtures';
 
-// expo-router's test library substitutes Reanimated's mock, whose styles update only on a render.
-jest.mock('react-native-reanimated/mock', () => jest.requireActual<object>('react-native-reanimated'));
-
 const INCLUDE_HIDDEN = { includeHiddenElements: true };
 const HOTEL = createSavedLocation({ label: 'My hotel', ...getCoordinatesAt(350, 100) });
 
