@@ -18,12 +18,10 @@ const WIDE_SCENES = { back: castleWide, front: sunsetWide };
 function IllustrationPreview({ ref, facing, onReady, onError }: CameraPreviewProps): ReactElement {
   const rotation = useStore(previewControls, (controls) => controls.deviceRotation);
   const isSideways = Math.abs(rotation) === 90;
-  const { uri, width, height } = Asset.fromModule((isSideways ? WIDE_SCENES : TALL_SCENES)[facing]);
+  const { uri } = Asset.fromModule((isSideways ? WIDE_SCENES : TALL_SCENES)[facing]);
   const reportOpenResult = useEffectEvent(() => (previewControls.getState().hasCamera ? onReady?.() : onError()));
 
-  useImperativeHandle(ref, () => ({
-    takePhoto: () => Promise.resolve({ uri, width: width ?? 0, height: height ?? 0 }),
-  }));
+  useImperativeHandle(ref, () => ({ takePhoto: () => Promise.resolve(uri) }));
   useEffect(() => {
     reportOpenResult();
   }, [facing]);

@@ -1,16 +1,14 @@
 import { Camera, CameraView } from 'expo-camera';
 import { type ComponentType, type ReactElement, type Ref, useImperativeHandle, useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import type { PermissionCapability } from '@/device/permission';
 
 export type CameraFacing = 'back' | 'front';
 
-export type Photo = { uri: string; width: number; height: number };
-
 export type CameraHandle = {
-  /** Writes an upright JPEG to a temporary file. On Android it never settles if called before `onReady`. */
-  takePhoto: () => Promise<Photo>;
+  /** Resolves to the URI of a temporary, upright JPEG. On Android it never settles if called before `onReady`. */
+  takePhoto: () => Promise<string>;
 };
 
 export type CameraPreviewProps = {
@@ -27,14 +25,18 @@ export type CameraCapability = PermissionCapability & {
   CameraPreview: ComponentType<CameraPreviewProps>;
 };
 
+/** Android defaults to the sensor's largest size, but cannot draw a bitmap over 100 MB. A smaller sensor is unaffected. */
+const MAX_PICTURE_SIZE = Platform.OS === 'android' ? '4096x3072' : undefined;
+/** A front camera has no flash unit, and Android lights the screen instead only in the `screen` mode. */
+const FLASH_MODES = { back: 'on', front: 'screen' } as const;
+
 function NativeCameraPreview({ ref, facing, isFlashOn, onReady, onError }: CameraPreviewProps): ReactElement {
   const cameraRef = useRef<CameraView>(null);
 
   useImperativeHandle(ref, () => ({
     async takePhoto() {
       if (!cameraRef.current) throw new Error('takePhoto was called on an unmounted camera');
-      const { uri, width, height } = await cameraRef.current.takePictureAsync();
-      return { uri, width, height };
+      return (await cameraRef.current.takePictureAsync()).uri;
     },
   }));
 
@@ -46,7 +48,8 @@ function NativeCameraPreview({ ref, facing, isFlashOn, onReady, onError }: Camer
       style={StyleSheet.absoluteFill}
       facing={facing}
       mirror={facing === 'front'}
-      flash={isFlashOn ? 'on' : 'off'}
+      flash={isFlashOn ? FLASH_MODES[facing] : 'off'}
+      pictureSize={MAX_PICTURE_SIZE}
       responsiveOrientationWhenOrientationLocked
       onCameraReady={onReady}
       onMountError={onError}

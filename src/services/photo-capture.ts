@@ -14,7 +14,7 @@ export function capturePhoto(camera: CameraHandle, files: FilesCapability, paren
       });
       camera
         .takePhoto()
-        .then(({ uri }) => (signal.aborted ? files.deleteFile(uri) : resolve(uri)))
+        .then((uri) => (signal.aborted ? files.deleteFile(uri) : resolve(uri)))
         .catch(reject);
     });
   }

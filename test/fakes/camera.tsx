@@ -8,7 +8,7 @@ import { createFakePermission } from './permission';
 export function createFakeCamera() {
   const state = { isAvailable: true, mountedCount: 0, maxMountedCount: 0 };
   const takePhoto = jest.fn(({ facing }: { facing: CameraFacing; isFlashOn: boolean }) =>
-    Promise.resolve({ uri: `file:///cache/${facing}-photo.jpg`, width: 3024, height: 4032 }),
+    Promise.resolve(`file:///cache/${facing}-photo.jpg`),
   );
 
   function recordMount() {

@@ -22,9 +22,8 @@ function renderWithPermission(status: PermissionStatus) {
 }
 
 function delayNextPhoto(device: FakeDevice, delayMs: number) {
-  const photo = { uri: BACK_PHOTO_URI, width: 3024, height: 4032 };
   device.camera.takePhoto.mockImplementationOnce(
-    () => new Promise((resolve) => setTimeout(() => resolve(photo), delayMs)),
+    () => new Promise((resolve) => setTimeout(() => resolve(BACK_PHOTO_URI), delayMs)),
   );
 }
 

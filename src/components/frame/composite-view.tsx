@@ -23,6 +23,8 @@ export function CompositeView({ ref, orientation, layers }: CompositeViewProps):
             testID="composite-layer"
             source={{ uri }}
             resizeMode="cover"
+            // Otherwise Android halves a photo until it fits in 2048 pixels: 4160 becomes 1040.
+            resizeMethod="none"
             fadeDuration={0}
             style={StyleSheet.absoluteFill}
             onLoad={() => layers.reportLoad(uri)}
