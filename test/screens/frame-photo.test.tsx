@@ -23,7 +23,7 @@ function getLayerUris() {
 }
 
 describe('saving a photo', () => {
-  it('adds one capture of the photo under the overlay to the gallery (acceptance check 11)', async () => {
+  it('adds one capture of the photo under the overlay to the gallery (acceptance 11)', async () => {
     const { device } = await openFrameCamera();
 
     await takePhoto();
@@ -56,6 +56,18 @@ describe('saving a photo', () => {
       width: width / PixelRatio.get(),
       height: height / PixelRatio.get(),
     });
+  });
+
+  it('decodes the photo layer without downsampling', async () => {
+    await openPhotoPreview();
+
+    expect(getCompositeLayers()[0]).toHaveProp('resizeMethod', 'none');
+  });
+
+  it('exposes the preview to screen readers as one image', async () => {
+    await openPhotoPreview();
+
+    expect(screen.getByRole('img', { name: 'Your photo with its frame' })).toBeOnTheScreen();
   });
 
   it.each(['Save', 'Share'])('disables %s while only the photo layer has loaded', async (buttonName) => {
@@ -198,6 +210,28 @@ describe('lucky moment', () => {
     expect(screen.getByTestId('lucky-animation', INCLUDE_HIDDEN)).toBeOnTheScreen();
     expect(device.haptics.playSuccess).toHaveBeenCalledTimes(1);
     expect(screen.getByText('The gods of Izumo have heard your wish.')).toBeOnTheScreen();
+  });
+
+  it('keeps the animation when the player reports a cancelled run', async () => {
+    await openMascotCamera(0);
+    await takePhoto();
+
+    await fireEvent(screen.getByTestId('lucky-animation-player', INCLUDE_HIDDEN), 'animationFinish', true);
+
+    expect(screen.getByTestId('lucky-animation', INCLUDE_HIDDEN)).toBeOnTheScreen();
+  });
+
+  it.each([
+    { eventName: 'animationFinish', argument: false },
+    { eventName: 'animationFailure', argument: 'Unable to parse composition' },
+  ])('removes the animation and keeps the fortune on $eventName', async ({ eventName, argument }) => {
+    await openMascotCamera(0);
+    await takePhoto();
+
+    await fireEvent(screen.getByTestId('lucky-animation-player', INCLUDE_HIDDEN), eventName, argument);
+
+    expect(screen.queryByTestId('lucky-animation', INCLUDE_HIDDEN)).not.toBeOnTheScreen();
+    expect(screen.getByText('Lucky shot!')).toBeOnTheScreen();
   });
 
   it('shows no fortune when the random value is 0.1', async () => {

@@ -1,21 +1,19 @@
 import { View } from '@tamagui/core';
 import { XStack, YStack } from '@tamagui/stacks';
 import LottieView from 'lottie-react-native';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type PropsWithChildren, type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
-import Animated, { FadeIn, FadeOut, useReducedMotion } from 'react-native-reanimated';
+import Animated, { FadeOut, useReducedMotion } from 'react-native-reanimated';
 
 import { Mascot } from '@/components/ui/mascot';
 import { Text } from '@/components/ui/text';
 import { useDevice } from '@/device/device-context';
-import { useColors } from '@/hooks/use-colors';
 import type { Fortune } from '@/lib/fortune';
 import luckyMokumo from '@assets/animations/lucky-mokumo.json';
 
-/** Plays once over its parent, unless the system asks for reduced motion. */
-export function LuckyAnimation(): ReactElement | null {
-  const { scrim } = useColors();
+/** Plays once over `children`, then fades out with them. With reduced motion, it renders nothing. */
+export function LuckyAnimation({ children }: PropsWithChildren): ReactElement | null {
   const isMotionReduced = useReducedMotion();
   const [isFinished, setIsFinished] = useState(false);
 
@@ -25,17 +23,24 @@ export function LuckyAnimation(): ReactElement | null {
     <Animated.View
       testID="lucky-animation"
       aria-hidden
-      entering={FadeIn}
       exiting={FadeOut}
-      style={[StyleSheet.absoluteFill, { backgroundColor: scrim }]}
+      style={[StyleSheet.absoluteFill, { alignItems: 'center', justifyContent: 'center' }]}
     >
-      <LottieView
-        source={luckyMokumo}
-        autoPlay
-        loop={false}
-        style={{ flex: 1 }}
-        onAnimationFinish={() => setIsFinished(true)}
-      />
+      {children}
+      <View position="absolute" inset={0}>
+        <LottieView
+          testID="lucky-animation-player"
+          source={luckyMokumo}
+          autoPlay
+          loop={false}
+          style={{ flex: 1 }}
+          // With `autoPlay`, the library starts playback twice, and iOS reports the first run as cancelled.
+          onAnimationFinish={(isCancelled) => {
+            if (!isCancelled) setIsFinished(true);
+          }}
+          onAnimationFailure={() => setIsFinished(true)}
+        />
+      </View>
     </Animated.View>
   );
 }

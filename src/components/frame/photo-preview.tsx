@@ -11,6 +11,7 @@ import { FrameImage } from '@/components/frame/frame-image';
 import { FortuneCard, LuckyAnimation } from '@/components/frame/lucky-moment';
 import { MeasuredArea } from '@/components/frame/measured-area';
 import { PhotoActions } from '@/components/frame/photo-actions';
+import { FontScaleLimit } from '@/components/ui/font-scale-limit';
 import { Notice } from '@/components/ui/notice';
 import { useCompositeLayers } from '@/hooks/use-composite-layers';
 import { fitFrame } from '@/lib/frame-geometry';
@@ -20,6 +21,7 @@ export function PhotoPreview({ photo, onRetake }: { photo: FramedPhoto; onRetake
   const { t } = useTranslation();
   const compositeRef = useRef<ViewInstance>(null);
   const layers = useCompositeLayers(photo);
+  const photoSource = { uri: photo.photoUri };
 
   return (
     <View flex={1}>
@@ -29,33 +31,45 @@ export function PhotoPreview({ photo, onRetake }: { photo: FramedPhoto; onRetake
           {(availableSize) => (
             <>
               <FrameImage
+                accessible
                 role="img"
                 aria-label={t('frame.photo.imageLabel')}
-                photoSource={{ uri: photo.photoUri }}
+                photoSource={photoSource}
                 overlayUri={photo.overlayUri}
                 {...fitFrame(photo.orientation, availableSize)}
               />
-              {photo.fortune && <LuckyAnimation />}
+              {/* The photo without its overlay is the backdrop, so that only one Mokumo is visible at a time. */}
+              {photo.fortune && (
+                <LuckyAnimation>
+                  <FrameImage
+                    photoSource={photoSource}
+                    overlayUri={null}
+                    {...fitFrame(photo.orientation, availableSize)}
+                  />
+                </LuckyAnimation>
+              )}
             </>
           )}
         </MeasuredArea>
-        <YStack gap={12} paddingHorizontal="$pageInset" paddingTop={12} paddingBottom={8}>
-          {photo.fortune && <FortuneCard fortune={photo.fortune} />}
-          {layers.status === 'failed' && (
-            <Notice
-              icon={TriangleAlert}
-              tone="danger"
-              message={t('frame.photo.loadFailed')}
-              action={{ label: t('common.retry'), onPress: layers.reloadLayers }}
+        <FontScaleLimit>
+          <YStack gap={12} paddingHorizontal="$pageInset" paddingTop={12} paddingBottom={8}>
+            {photo.fortune && <FortuneCard fortune={photo.fortune} />}
+            {layers.status === 'failed' && (
+              <Notice
+                icon={TriangleAlert}
+                tone="danger"
+                message={t('frame.photo.loadFailed')}
+                action={{ label: t('common.retry'), onPress: layers.reloadLayers }}
+              />
+            )}
+            <PhotoActions
+              photoUri={photo.photoUri}
+              compositeRef={compositeRef}
+              isCompositeReady={layers.status === 'loaded'}
+              onRetake={onRetake}
             />
-          )}
-          <PhotoActions
-            photoUri={photo.photoUri}
-            compositeRef={compositeRef}
-            isCompositeReady={layers.status === 'loaded'}
-            onRetake={onRetake}
-          />
-        </YStack>
+          </YStack>
+        </FontScaleLimit>
       </CameraLayout>
     </View>
   );
