@@ -1,4 +1,5 @@
 import type { CameraPose, CameraPoseSample } from '@/lib/camera-pose';
+import { clampNumber } from '@/lib/clamp';
 import { getSignedAngleDegrees, normalizeDegrees } from '@/lib/geo';
 
 export const SAMPLE_INTERVAL_MS = 33;
@@ -8,7 +9,9 @@ const MIN_CUTOFF_HZ = 0.08;
 /** The lag that raises the cutoff frequency by 1 Hz. A lower one follows a turn more closely. */
 const REFERENCE_LAG_DEGREES = 4.5;
 /** Smooths the measured lag, so that noise doesn't count as a turn. */
-const LAG_CUTOFF_HZ = 1.5;
+const LAG_CUTOFF_HZ = 1.2;
+/** Limits the measured lag, so that the cutoff frequency falls again soon after a large turn. */
+const MAX_LAG_DEGREES = 30;
 /** A hand doesn't turn this far between two samples; Euler angles near gimbal lock do. */
 const MAX_HEADING_STEP_DEGREES = 45;
 
@@ -28,7 +31,8 @@ function createAngleFilter(): (sampleDegrees: number, timestampSeconds: number) 
     previous ??= { degrees: sampleDegrees, timestampSeconds };
     const elapsedSeconds = Math.max(0, timestampSeconds - previous.timestampSeconds);
     const errorDegrees = getSignedAngleDegrees(previous.degrees, sampleDegrees);
-    lagDegrees += (errorDegrees - lagDegrees) * getSmoothingFactor(LAG_CUTOFF_HZ, elapsedSeconds);
+    const measuredLagDegrees = clampNumber(errorDegrees, -MAX_LAG_DEGREES, MAX_LAG_DEGREES);
+    lagDegrees += (measuredLagDegrees - lagDegrees) * getSmoothingFactor(LAG_CUTOFF_HZ, elapsedSeconds);
 
     const cutoffHz = MIN_CUTOFF_HZ + (lagDegrees / REFERENCE_LAG_DEGREES) ** 2;
     const degrees = previous.degrees + errorDegrees * getSmoothingFactor(cutoffHz, elapsedSeconds);
