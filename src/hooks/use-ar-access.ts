@@ -17,7 +17,7 @@ export function useArAccess(isCameraRequired: boolean): ArAccess {
   const [hasRequestedMotion, setHasRequestedMotion] = useState(false);
 
   function getStatus(): ArAccessStatus {
-    // The sensors usually report without the motion permission, so no answer to its prompt blocks the viewer.
+    // The sensors usually report without the motion permission, so no result of its prompt blocks the viewer.
     const motionStatus = hasRequestedMotion ? 'granted' : motion.status;
     const statuses = isCameraRequired ? [location.status, camera.status, motionStatus] : [location.status];
 

@@ -8,11 +8,15 @@ import type { Frame } from '@/services/api-types';
 export type OverlayFile =
   { status: 'ready'; uri: string } | { status: 'downloading' } | { status: 'failed'; retry: () => void };
 
+export function useHasOverlayFailure(): boolean {
+  return useStore(useStores().media, (state) => state.hasOverlayFailure);
+}
+
 /** Returns the local file of a frame's overlay. Each successful sync downloads the overlays that are missing. */
 export function useOverlayFile(frame: Frame): OverlayFile {
   const { media } = useStores();
   const uri = useStore(media, (state) => state.storedUris.get(getOverlayFile(frame.overlayUrl).name));
-  const hasDownloadFailed = useStore(media, (state) => state.hasOverlayFailure);
+  const hasDownloadFailed = useHasOverlayFailure();
   const hasSyncFailed = useHasSyncFailed();
   const { isRefreshing, refresh } = useRefresh();
 

@@ -58,6 +58,12 @@ describe('frame grid', () => {
 });
 
 describe('frame overlays', () => {
+  function createDeviceWithFailingDownloads() {
+    const device = createFakeDevice();
+    device.files.fetchContent = () => Promise.reject(new Error('Network Error'));
+    return device;
+  }
+
   it('saves a photo after an offline restart, with a frame that was never opened', async () => {
     const { device, api } = await renderFrameGrid();
     api.setNetworkBehavior('offline');
@@ -80,10 +86,23 @@ describe('frame overlays', () => {
     expect(getButton('Take photo')).toBeDisabled();
   });
 
+  it('says in the grid that a download failed', async () => {
+    await renderFrameGrid({ device: createDeviceWithFailingDownloads() });
+
+    expect(screen.getByText(/^Some frames didn’t download/)).toBeOnTheScreen();
+  });
+
+  it('removes the notice from the grid when a failed download is retried', async () => {
+    const { device } = await renderFrameGrid({ device: createDeviceWithFailingDownloads() });
+    device.files.fetchContent = fetchImageContent;
+
+    await pressButton('Try again');
+
+    expect(screen.queryByText(/^Some frames didn’t download/)).not.toBeOnTheScreen();
+  });
+
   it('enables the shutter when a failed download is retried', async () => {
-    const device = createFakeDevice();
-    device.files.fetchContent = () => Promise.reject(new Error('Network Error'));
-    await openFrameCamera({ device });
+    const { device } = await openFrameCamera({ device: createDeviceWithFailingDownloads() });
     device.files.fetchContent = fetchImageContent;
 
     await pressButton('Try again');

@@ -4,28 +4,12 @@ import { type ReactElement, useState } from 'react';
 import { AccessBoundary } from '@/components/ar/access-boundary';
 import { ArViewer } from '@/components/ar/ar-viewer';
 import { DirectionList } from '@/components/ar/direction-list';
+import { ViewerSkeleton } from '@/components/ar/viewer-skeleton';
 import { CatalogBoundary } from '@/components/ui/catalog-boundary';
 import { LightStatusBar } from '@/components/ui/light-status-bar';
 import { useIsForeground } from '@/hooks/use-is-screen-active';
 import { useIsScreenReaderEnabled } from '@/hooks/use-is-screen-reader-enabled';
 import { useWakeLock } from '@/hooks/use-wake-lock';
-
-function ViewerSkeleton(): ReactElement {
-  return (
-    <View flex={1} justifyContent="center" gap="$cardGap" paddingBottom={160}>
-      {(['flex-start', 'flex-end', 'center'] as const).map((alignment) => (
-        <View
-          key={alignment}
-          alignSelf={alignment}
-          width={180}
-          height={48}
-          borderRadius="$pill"
-          backgroundColor="$controlBackground"
-        />
-      ))}
-    </View>
-  );
-}
 
 /** The camera view, or the same targets as a list for a screen reader or a phone without working sensors. */
 function ArContent({ isScreenReaderEnabled }: { isScreenReaderEnabled: boolean }): ReactElement {

@@ -1,9 +1,7 @@
 import type { TargetDescription } from '@/components/ar/use-describe-target';
 import { estimateTextWidth } from '@/lib/text-width';
-import { MIN_TOUCH_SIZE } from '@/lib/theme';
+import { MIN_TOUCH_SIZE, PINNED_MAX_FONT_SCALE } from '@/lib/theme';
 
-/** Beyond this scale a small phone has room for neither three rows nor a whole name. */
-export const LABEL_MAX_FONT_SCALE = 1.4;
 export const LABEL_ICON_SIZE = 34;
 export const LABEL_PADDING = 7;
 
@@ -15,7 +13,7 @@ export const DETAIL_LINE_HEIGHT = 15;
 const TEXT_WIDTH_MARGIN = 10;
 
 export function getLabelHeight(fontScale: number): number {
-  const textHeight = (NAME_LINE_HEIGHT + DETAIL_LINE_HEIGHT) * Math.min(fontScale, LABEL_MAX_FONT_SCALE);
+  const textHeight = (NAME_LINE_HEIGHT + DETAIL_LINE_HEIGHT) * Math.min(fontScale, PINNED_MAX_FONT_SCALE);
   return Math.ceil(Math.max(textHeight, LABEL_ICON_SIZE)) + 2 * LABEL_PADDING;
 }
 
@@ -25,6 +23,6 @@ export function getMaxLabelWidth({ name, distanceLabel, closureLabel }: TargetDe
     estimateTextWidth(name, NAME_FONT_SIZE),
     estimateTextWidth(`${distanceLabel} ${closureLabel ?? ''}`, DETAIL_FONT_SIZE),
   );
-  const scaledTextWidth = (textWidth + TEXT_WIDTH_MARGIN) * Math.min(fontScale, LABEL_MAX_FONT_SCALE);
+  const scaledTextWidth = (textWidth + TEXT_WIDTH_MARGIN) * Math.min(fontScale, PINNED_MAX_FONT_SCALE);
   return LABEL_ICON_SIZE + 2 * LABEL_PADDING + Math.ceil(scaledTextWidth) + MIN_TOUCH_SIZE;
 }

@@ -3,22 +3,16 @@ import { XStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  DETAIL_LINE_HEIGHT,
-  LABEL_ICON_SIZE,
-  LABEL_MAX_FONT_SCALE,
-  LABEL_PADDING,
-  NAME_LINE_HEIGHT,
-} from '@/components/ar/label-metrics';
+import { DETAIL_LINE_HEIGHT, LABEL_ICON_SIZE, LABEL_PADDING, NAME_LINE_HEIGHT } from '@/components/ar/label-metrics';
 import { TargetIcon } from '@/components/ar/target-icon';
 import { openTargetDetail } from '@/components/ar/target-navigation';
 import { useDescribeTarget } from '@/components/ar/use-describe-target';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 import type { ArTarget } from '@/lib/ar-layout';
-import { COMPACT_MAX_FONT_SCALE, SHADOWS } from '@/lib/theme';
+import { COMPACT_MAX_FONT_SCALE, PINNED_MAX_FONT_SCALE, SHADOWS } from '@/lib/theme';
 
-const LINE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: LABEL_MAX_FONT_SCALE };
+const LINE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: PINNED_MAX_FONT_SCALE };
 const DETAIL_PROPS = { ...LINE_PROPS, variant: 'footnote', lineHeight: DETAIL_LINE_HEIGHT } as const;
 
 type GroupProps = { groupedCount: number; onOpenGroup: () => void };

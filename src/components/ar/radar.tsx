@@ -32,15 +32,9 @@ function createDotPath(targets: readonly ArTarget[], rangeKm: number): string {
     .join('');
 }
 
-function RadarDots({
-  targets,
-  color,
-  size,
-}: {
-  targets: readonly ArTarget[];
-  color: string;
-  size: number;
-}): ReactElement {
+type RadarDotsProps = { targets: readonly ArTarget[]; color: string; size: number };
+
+function RadarDots({ targets, color, size }: RadarDotsProps): ReactElement {
   const { rangeKm } = useArSettings();
   return <Path d={createDotPath(targets, rangeKm)} stroke={color} strokeWidth={size} strokeLinecap="round" />;
 }

@@ -34,6 +34,7 @@ function StatusCard({ icon, title, message, action }: StatusCardProps): ReactEle
     >
       <View
         aria-live="polite"
+        minWidth={240}
         maxWidth="100%"
         alignItems="center"
         gap={6}
@@ -92,14 +93,10 @@ function EmptyRangeCard({ isOutsideRegion }: { isOutsideRegion: boolean }): Reac
   );
 }
 
+type ViewerStatusProps = { hasTargets: boolean; tilt?: CameraTilt };
+
 /** Explains why no target is shown; otherwise renders nothing. */
-export function ViewerStatus({
-  hasTargets,
-  tilt = 'level',
-}: {
-  hasTargets: boolean;
-  tilt?: CameraTilt;
-}): ReactElement | null {
+export function ViewerStatus({ hasTargets, tilt = 'level' }: ViewerStatusProps): ReactElement | null {
   const { t } = useTranslation();
   const { status } = usePositionTracking();
   const position = usePosition();

@@ -47,11 +47,15 @@ function FrameCardSkeleton(): ReactElement {
   );
 }
 
-export function FrameGridSkeleton(): ReactElement[] {
-  return Array.from({ length: SKELETON_ROW_COUNT }, (_, rowIndex) => (
-    <XStack key={rowIndex} top={CELL_PADDING} gap="$cardGap">
-      <FrameCardSkeleton />
-      <FrameCardSkeleton />
-    </XStack>
-  ));
+export function FrameGridSkeleton(): ReactElement {
+  return (
+    <YStack gap="$cardGap" paddingTop={CELL_PADDING}>
+      {Array.from({ length: SKELETON_ROW_COUNT }, (_, rowIndex) => (
+        <XStack key={rowIndex} gap="$cardGap">
+          <FrameCardSkeleton />
+          <FrameCardSkeleton />
+        </XStack>
+      ))}
+    </YStack>
+  );
 }

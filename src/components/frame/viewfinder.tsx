@@ -9,6 +9,7 @@ import { AccessibilityInfo, ActivityIndicator, StyleSheet } from 'react-native';
 
 import { MeasuredArea } from '@/components/frame/measured-area';
 import { Button } from '@/components/ui/button';
+import { FontScaleLimit } from '@/components/ui/font-scale-limit';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import type { OverlayFile } from '@/hooks/use-overlay-file';
@@ -52,7 +53,9 @@ export function Viewfinder({
                 alignItems="center"
                 justifyContent="center"
               >
-                <Overlay overlay={overlay} />
+                <FontScaleLimit>
+                  <Overlay overlay={overlay} />
+                </FontScaleLimit>
                 {remainingSeconds !== null && <Countdown remainingSeconds={remainingSeconds} />}
               </View>
             </View>
@@ -81,23 +84,22 @@ function Overlay({ overlay }: { overlay: OverlayFile }): ReactElement {
   return (
     <YStack
       aria-live="polite"
-      position="absolute"
-      inset={0}
+      maxWidth="90%"
       alignItems="center"
-      justifyContent="center"
-      gap={14}
-      padding={24}
-      backgroundColor="$scrim"
+      gap={10}
+      padding={20}
+      borderRadius={24}
+      backgroundColor="$cardBackground"
     >
       {overlay.status === 'failed' ? (
-        <Icon icon={CloudOff} size={32} />
+        <Icon icon={CloudOff} size={28} color="accent" />
       ) : (
-        <ActivityIndicator aria-hidden size="large" color="white" />
+        <ActivityIndicator aria-hidden color="white" />
       )}
-      <Text variant="subtitle" textAlign="center" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+      <Text weight="semibold" textAlign="center" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
         {t(`frame.overlay.${overlay.status}`)}
       </Text>
-      {overlay.status === 'failed' && <Button label={t('common.retry')} onPress={overlay.retry} />}
+      {overlay.status === 'failed' && <Button label={t('common.retry')} minHeight="$touch" onPress={overlay.retry} />}
     </YStack>
   );
 }

@@ -6,6 +6,7 @@ export const frame = {
     scenery: 'Scenery',
   },
   mascotFrameLabel: '{{name}}, with Mokumo',
+  downloadFailed: 'Some frames didn’t download.',
   empty: {
     title: 'No frames yet',
     message: 'New souvenir frames will appear here.',

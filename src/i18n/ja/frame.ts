@@ -8,6 +8,7 @@ export const frame: Catalog['frame'] = {
     scenery: '風景',
   },
   mascotFrameLabel: '{{name}}、もくもと一緒',
+  downloadFailed: '一部のフレームを取得できません。',
   empty: {
     title: 'フレームはまだありません',
     message: '新しい記念フレームが届くと、ここに表示されます。',
@@ -20,7 +21,7 @@ export const frame: Catalog['frame'] = {
   permission: {
     undetermined: {
       title: '旅の記念写真を撮ろう',
-      message: 'フレーム付きの撮影にカメラを使います。写真は、共有しない限り端末の外には送られません。',
+      message: 'フレーム付きの撮影にカメラを使います。写真は共有しない限り送信されません。',
     },
     denied: {
       title: 'カメラが許可されていません',

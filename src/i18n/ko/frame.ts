@@ -8,6 +8,7 @@ export const frame: Catalog['frame'] = {
     scenery: '풍경',
   },
   mascotFrameLabel: '{{name}}, 모쿠모와 함께',
+  downloadFailed: '일부 프레임을 내려받지 못했어요.',
   empty: {
     title: '아직 프레임이 없어요',
     message: '새 기념 프레임이 나오면 여기에 표시돼요.',

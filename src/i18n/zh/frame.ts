@@ -8,6 +8,7 @@ export const frame: Catalog['frame'] = {
     scenery: '风景',
   },
   mascotFrameLabel: '{{name}}，与 Mokumo 同框',
+  downloadFailed: '部分相框下载失败。',
   empty: {
     title: '暂时没有相框',
     message: '新的纪念相框会显示在这里。',
