@@ -1,6 +1,7 @@
 import { POSITION_PRESETS } from '../../dev/position-presets';
 import { launchArViewer } from '../support/ar-viewer';
 import { API_URL } from '../support/environment';
+import { pressButton } from '../support/gestures';
 import type { LaunchOptions } from '../support/preview-app';
 import { defineScene, type SceneContext } from './define-scene';
 
@@ -16,13 +17,9 @@ async function showLabels({ app, page }: SceneContext, controls: LaunchOptions['
     .waitFor();
 }
 
-async function pressButton({ page }: SceneContext, name: string) {
-  await page.getByRole('button', { name, exact: true }).click();
-}
-
 async function openGenreFilter(context: SceneContext) {
   await showLabels(context, { headingDegrees: 350 });
-  await pressButton(context, context.t('ar.genreFilter', { genre: context.t('ar.allGenres') }));
+  await pressButton(context.page, context.t('ar.genreFilter', { genre: context.t('ar.allGenres') }));
 }
 
 /** Defines a scene that is ready when it displays a message. */
@@ -37,8 +34,8 @@ defineScene('ar-castle-2km', (context) => showLabels(context));
 
 defineScene('ar-castle-20km', async (context) => {
   await showLabels(context, { headingDegrees: 160 });
-  await pressButton(context, context.t('ar.switchMode.walking'));
-  await pressButton(context, context.t('ar.notice.dismiss'));
+  await pressButton(context.page, context.t('ar.switchMode.walking'));
+  await pressButton(context.page, context.t('ar.notice.dismiss'));
   await context.page.getByRole('slider').press('End');
   await context.page.getByRole('slider').blur();
 });
@@ -73,7 +70,7 @@ defineScene('ar-genre-selected', async (context) => {
 
 defineScene('ar-passenger-notice', async (context) => {
   await showLabels(context);
-  await pressButton(context, context.t('ar.switchMode.walking'));
+  await pressButton(context.page, context.t('ar.switchMode.walking'));
 });
 
 defineScene('ar-weak-signal', (context) => showLabels(context, { accuracyMeters: 150 }));

@@ -1,5 +1,6 @@
 import { API_URL } from '../support/environment';
 import { expect } from '../support/fixtures';
+import { pressButton } from '../support/gestures';
 import type { LaunchOptions } from '../support/preview-app';
 import { defineScene, type SceneContext } from './define-scene';
 
@@ -15,18 +16,14 @@ async function openCamera({ app, page, t }: SceneContext, frameId: string, optio
   await page.getByRole('button', { name: t('frame.camera.shutter'), exact: true }).waitFor();
 }
 
-async function pressButton({ page }: SceneContext, name: string) {
-  await page.getByRole('button', { name, exact: true }).click();
-}
-
 async function openPreview(context: SceneContext, frameId: string, options: LaunchOptions = {}) {
   await openCamera(context, frameId, options);
-  await pressButton(context, context.t('frame.camera.shutter'));
+  await pressButton(context.page, context.t('frame.camera.shutter'));
   await expect(context.page.getByRole('button', { name: context.t('frame.photo.save') })).toBeEnabled();
 }
 
 async function savePhoto(context: SceneContext, expectedMessage: string) {
-  await pressButton(context, context.t('frame.photo.save'));
+  await pressButton(context.page, context.t('frame.photo.save'));
   await context.page.getByText(expectedMessage).waitFor();
 }
 
@@ -66,10 +63,10 @@ defineScene('frames-camera-timer', async (context) => {
   const { page, t } = context;
   await openCamera(context, 'shinji-waves');
   await page.getByRole('switch', { name: t('frame.camera.flash') }).click();
-  await pressButton(context, t('frame.camera.switchToFront'));
-  await pressButton(context, t('frame.camera.timerOff'));
-  await pressButton(context, t('frame.camera.timerOn', { seconds: 3 }));
-  await pressButton(context, t('frame.camera.shutter'));
+  await pressButton(page, t('frame.camera.switchToFront'));
+  await pressButton(page, t('frame.camera.timerOff'));
+  await pressButton(page, t('frame.camera.timerOn', { seconds: 3 }));
+  await pressButton(page, t('frame.camera.shutter'));
 });
 
 defineScene('frames-camera-permission', async ({ app, page, t }) => {

@@ -1,6 +1,10 @@
-import type { Locator } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 const SWIPE_DISTANCE = 170;
+
+export function pressButton(page: Page, name: string) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
 
 /** Drags from the center of `target` to the left. */
 export async function swipeLeft(target: Locator) {
