@@ -1,9 +1,13 @@
 import { execFile } from 'node:child_process';
+import { rename, rm, writeFile } from 'node:fs/promises';
 import { promisify } from 'node:util';
 import { sql } from 'drizzle-orm';
 import { rotateCatalogEpoch } from '../catalog/state.ts';
 import { getErrorCode, getRootCause } from '../common/errors.ts';
 import { closeDatabase, createDatabase } from './client.ts';
+
+// A backup holds users' addresses and saved locations.
+const OWNER_ONLY_FILE_MODE = 0o600;
 
 /** Passes the password in the environment, which keeps it out of the process list and of error messages. */
 async function runClientProgram(program: string, databaseUrl: string, programArguments: string[]): Promise<void> {
@@ -20,7 +24,15 @@ async function runClientProgram(program: string, databaseUrl: string, programArg
 
 /** Writes a consistent snapshot, images included, to filePath. Servers may keep running. */
 export async function backUpDatabase(databaseUrl: string, filePath: string): Promise<void> {
-  await runClientProgram('pg_dump', databaseUrl, ['--format=custom', `--file=${filePath}`]);
+  // pg_dump truncates its file before it connects, so a failure would destroy a previous backup at filePath.
+  const temporaryPath = `${filePath}.${process.pid}.partial`;
+  await writeFile(temporaryPath, '', { mode: OWNER_ONLY_FILE_MODE });
+  try {
+    await runClientProgram('pg_dump', databaseUrl, ['--format=custom', `--file=${temporaryPath}`]);
+    await rename(temporaryPath, filePath);
+  } finally {
+    await rm(temporaryPath, { force: true });
+  }
 }
 
 /**

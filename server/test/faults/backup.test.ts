@@ -1,7 +1,8 @@
-import { mkdtemp, rm } from 'node:fs/promises';
+import { mkdtemp, readFile, rm, stat } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { describe, expect, it, onTestFinished } from 'vitest';
+import { generateTemporaryDatabaseUrl } from '../../dev/databases.ts';
 import { backUpDatabase, restoreDatabase } from '../../src/database/backup.ts';
 import { createCatalogReplica } from '../support/catalog-replica.ts';
 import { insertSpot, updateSpot } from '../support/fixtures.ts';
@@ -17,6 +18,24 @@ async function createBackup() {
   await backUpDatabase(dependencies.config.databaseUrl, filePath);
   return filePath;
 }
+
+describe('backUpDatabase', () => {
+  it('keeps the previous backup when the database does not exist', async () => {
+    const backupPath = await createBackup();
+    const expectedContent = await readFile(backupPath, 'base64');
+
+    const result = backUpDatabase(generateTemporaryDatabaseUrl(), backupPath);
+
+    await expect(result).rejects.toThrow('pg_dump');
+    expect(await readFile(backupPath, 'base64')).toBe(expectedContent);
+  });
+
+  it('writes a file that only its owner can read', async () => {
+    const { mode } = await stat(await createBackup());
+
+    expect(mode & 0o777).toBe(0o600);
+  });
+});
 
 describe('restoreDatabase', () => {
   it('gives the restored catalog to a device that synced after the backup, even when revisions repeat', async () => {
