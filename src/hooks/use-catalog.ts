@@ -1,5 +1,6 @@
 import { useStore } from 'zustand';
 
+import { useIsOffline } from '@/hooks/use-connection';
 import { useStores } from '@/hooks/use-stores';
 import { ConnectionError } from '@/services/api-errors';
 import type { Course, Frame, GuideEvent, Spot } from '@/services/api-types';
@@ -38,10 +39,12 @@ export function useFrames(): Frame[] {
 export function useCatalogStatus(): CatalogStatus {
   const { catalog, sync } = useStores();
   const hasCache = useStore(catalog, (state) => state.hasCache);
+  const isOffline = useIsOffline();
 
-  return useStore(sync, ({ syncError }) => {
+  return useStore(sync, ({ isSyncing, syncError }) => {
     if (hasCache) return 'ready';
     if (syncError === null) return 'loading';
-    return syncError instanceof ConnectionError ? 'offline' : 'error';
+    if (!(syncError instanceof ConnectionError)) return 'error';
+    return isSyncing && !isOffline ? 'loading' : 'offline';
   });
 }

@@ -11,6 +11,7 @@ import type { SessionStore } from '@/store/session-store';
 import type { UserRecordsStore } from '@/store/user-records-store';
 
 type SyncState = {
+  isSyncing: boolean;
   /** The first error of the latest sync, or null when it succeeded. */
   syncError: unknown;
   /** Syncs the catalog and the account. Never rejects; media downloads continue after it resolves. */
@@ -45,9 +46,11 @@ export function createSyncStore(dependencies: SyncStoreDependencies): SyncStore 
   }
 
   return createStore<SyncState>((set, get) => ({
+    isSyncing: false,
     syncError: null,
 
     syncAll: createCoalescedTask(async () => {
+      set({ isSyncing: true });
       const results = await Promise.allSettled([
         syncContent({ isFullReload: false }),
         userRecords.getState().syncUserRecords(),
@@ -55,7 +58,7 @@ export function createSyncStore(dependencies: SyncStoreDependencies): SyncStore 
         session.getState().syncProfile(),
         session.getState().syncSocialProvider(),
       ]);
-      set({ syncError: results.find((result) => result.status === 'rejected')?.reason ?? null });
+      set({ isSyncing: false, syncError: results.find((result) => result.status === 'rejected')?.reason ?? null });
     }),
 
     retrySync: async () => {

@@ -88,6 +88,17 @@ describe('sync triggers', () => {
     expect(screen.queryByText(OFFLINE_BANNER)).toBeNull();
   });
 
+  it('shows the skeleton while a slow first download follows an offline launch', async () => {
+    const api = createFakeApi({ spots });
+    api.setNetworkBehavior('offline');
+    await renderApp({ api });
+    api.setNetworkBehavior(({ path }) => (path === '/spots' ? 'slow' : 'online'));
+
+    await advanceTime(SYNC_RETRY_INTERVAL_MS);
+
+    expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
+  });
+
   it('sends no request while online, despite repeated network events', async () => {
     const { api, device } = await renderApp({ initialUrl: '/search' });
     const requestCount = api.requests.length;
