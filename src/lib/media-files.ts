@@ -52,5 +52,5 @@ export function hasImageSignature(bytes: Uint8Array): boolean {
 
 /** Formats in decimal megabytes, as phones show their storage. */
 export function formatMegabytes(byteCount: number): string {
-  return `${(byteCount / 1_000_000).toFixed(1)} MB`;
+  return `${(byteCount / 1_000_000).toFixed(1)}\u00A0MB`;
 }

@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { RenameLocationSheet } from '@/components/favorite/rename-location-sheet';
 import { SavedLocationSummary } from '@/components/favorite/saved-location-summary';
 import { ActionButton } from '@/components/ui/action-button';
+import { FontScaleLimit } from '@/components/ui/font-scale-limit';
 import { useCompassHeading } from '@/hooks/use-compass-heading';
 import { useOpenInMaps } from '@/hooks/use-open-url';
 import { SHADOWS } from '@/lib/theme';
@@ -30,7 +31,9 @@ export function SavedLocationCard({ location, onDelete }: SavedLocationCardProps
       backgroundColor="$cardBackground"
       boxShadow={SHADOWS.card}
     >
-      <SavedLocationSummary location={location} headingDegrees={headingDegrees} />
+      <FontScaleLimit>
+        <SavedLocationSummary location={location} headingDegrees={headingDegrees} />
+      </FontScaleLimit>
       <XStack>
         <ActionButton
           icon={Navigation}

@@ -17,6 +17,8 @@ import {
 import { useStores } from '@/hooks/use-stores';
 import { formatMegabytes } from '@/lib/media-files';
 
+const HALF_WIDTH_BUTTON_PROPS = { flexGrow: 1, minWidth: '48%', minHeight: 48 } as const;
+
 /** The download's size, progress and failure, with the buttons that start, pause, resume and cancel it. */
 export function OfflineDownloadControls({ buttonVariant }: { buttonVariant: 'primary' | 'tinted' }): ReactElement {
   const { t } = useTranslation();
@@ -58,15 +60,14 @@ export function OfflineDownloadControls({ buttonVariant }: { buttonVariant: 'pri
         <Notice icon={CircleAlert} message={t(`offline.failure.${status}`)} />
       )}
       {status !== 'complete' && (
-        <XStack gap="$cardGap" marginTop={2}>
+        <XStack flexWrap="wrap" gap="$cardGap" marginTop={2}>
           <Button
             label={t('common.cancel')}
             variant="secondary"
-            flex={1}
-            minHeight={48}
+            {...HALF_WIDTH_BUTTON_PROPS}
             onPress={percent > 0 ? removal.startAction : () => void removeDownload()}
           />
-          <Button {...nextAction} variant={buttonVariant} flex={1} minHeight={48} />
+          <Button {...nextAction} variant={buttonVariant} {...HALF_WIDTH_BUTTON_PROPS} />
         </XStack>
       )}
     </YStack>

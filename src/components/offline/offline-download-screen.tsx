@@ -21,13 +21,13 @@ export function OfflineDownloadScreen(): ReactElement {
 
   return (
     <SettingsLayout title={t('offline.title')}>
-      <YStack alignItems="center" gap={6} paddingHorizontal={16}>
+      <YStack alignItems="center" gap={6} paddingHorizontal={16} paddingBottom={6}>
         <Mascot pose={isComplete ? 'celebrating' : 'waving'} size={132} />
         <Text role="heading" variant="heading" textAlign="center">
           {t('offline.heading')}
         </Text>
         <Text color="$textSecondary" textAlign="center">
-          {t('offline.message')}
+          {t(isComplete ? 'offline.completeMessage' : 'offline.message')}
         </Text>
       </YStack>
       <View padding={16} borderRadius="$card" backgroundColor="$cardBackground">
@@ -35,7 +35,13 @@ export function OfflineDownloadScreen(): ReactElement {
       </View>
       {isComplete && (
         <CellGroup>
-          <Cell icon={Trash} title={t('offline.remove.title')} isDestructive onPress={removal.startAction} />
+          <Cell
+            icon={Trash}
+            title={t('offline.remove.title')}
+            trailingIcon={null}
+            isDestructive
+            onPress={removal.startAction}
+          />
         </CellGroup>
       )}
     </SettingsLayout>

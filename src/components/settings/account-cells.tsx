@@ -38,7 +38,7 @@ export function SignOutCell(): ReactElement {
   const { signOut } = useStores().session.getState();
   const { startAction } = useConfirmedAction('settings.signOut', signOut);
 
-  return <Cell icon={LogOut} title={t('settings.signOut.title')} onPress={startAction} />;
+  return <Cell icon={LogOut} title={t('settings.signOut.title')} trailingIcon={null} onPress={startAction} />;
 }
 
 export function DeleteAccountCell(): ReactElement {
@@ -54,6 +54,7 @@ export function DeleteAccountCell(): ReactElement {
     <Cell
       icon={Trash}
       title={t('settings.deleteAccount.title')}
+      trailingIcon={null}
       isDestructive
       isLoading={isPending}
       onPress={startAction}

@@ -22,8 +22,8 @@ type CellProps = {
   title: string;
   description?: string;
   value?: string;
-  /** Replaces the chevron of a cell that has `onPress`. */
-  trailingIcon?: IconComponent;
+  /** Replaces the chevron of a cell that has `onPress`. Null suits an action that opens no screen. */
+  trailingIcon?: IconComponent | null;
   isDestructive?: boolean;
   isLoading?: boolean;
   /** A cell without it is read-only. */
@@ -48,18 +48,16 @@ export function Cell(props: CellProps): ReactElement {
         borderColor="$divider"
       >
         <YStack flex={1} gap={2}>
-          <Text variant="subtitle" weight="regular" color={isDestructive ? '$danger' : '$text'}>
-            {title}
-          </Text>
+          <XStack flexWrap="wrap" alignItems="center" justifyContent="space-between" columnGap={8}>
+            <Text variant="subtitle" weight="regular" flexShrink={1} color={isDestructive ? '$danger' : '$text'}>
+              {title}
+            </Text>
+            {value !== undefined && <Text color="$textSecondary">{value}</Text>}
+          </XStack>
           {description !== undefined && <Text color="$textSecondary">{description}</Text>}
         </YStack>
-        {value !== undefined && (
-          <Text color="$textSecondary" maxWidth="45%" textAlign="right" numberOfLines={2}>
-            {value}
-          </Text>
-        )}
         {isLoading && <ActivityIndicator aria-hidden color={colors.accent} />}
-        {onPress && !isLoading && <Icon icon={trailingIcon} size={18} color="textSecondary" />}
+        {onPress && !isLoading && trailingIcon && <Icon icon={trailingIcon} size={18} color="textSecondary" />}
       </XStack>
     </XStack>
   );

@@ -3,6 +3,7 @@ import { useState, type ComponentRef, type ReactElement, type Ref } from 'react'
 import { TextInput, type TextInputProps } from 'react-native';
 
 import { FieldError } from '@/components/ui/field-error';
+import { useMaxFontScale } from '@/components/ui/font-scale-limit';
 import { getFontStyle } from '@/components/ui/fonts';
 import { Text } from '@/components/ui/text';
 import { useColors } from '@/hooks/use-colors';
@@ -22,6 +23,7 @@ type TextFieldProps = Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> & {
 export function TextField({ label, hint, errorMessage, ...inputProps }: TextFieldProps): ReactElement {
   const colors = useColors();
   const language = useLanguage();
+  const maxFontScale = useMaxFontScale();
   const [isFocused, setIsFocused] = useState(false);
   const validBorderColor = isFocused ? colors.accent : colors.divider;
 
@@ -40,6 +42,7 @@ export function TextField({ label, hint, errorMessage, ...inputProps }: TextFiel
       <TextInput
         {...inputProps}
         aria-label={label}
+        maxFontSizeMultiplier={maxFontScale}
         placeholderTextColor={colors.textSecondary}
         cursorColor={colors.accent}
         onFocus={() => setIsFocused(true)}

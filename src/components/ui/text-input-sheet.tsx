@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';
+import { FontScaleLimit } from '@/components/ui/font-scale-limit';
 import { HorizontalScroll } from '@/components/ui/horizontal-scroll';
 import { Sheet } from '@/components/ui/sheet';
 import { TextField, type TextInputHandle } from '@/components/ui/text-field';
@@ -56,40 +57,42 @@ export function TextInputSheet(props: TextInputSheetProps): ReactElement {
   }
 
   return (
-    <Sheet
-      isOpen={isOpen}
-      title={title}
-      onOpened={suggestions ? undefined : () => inputRef.current?.focus()}
-      onClose={onClose}
-    >
-      {children}
-      <TextField
-        ref={inputRef}
-        label={label}
-        hint={`${characterCount} / ${maxLength}`}
-        value={value}
-        errorMessage={errorMessage}
-        enterKeyHint="done"
-        submitBehavior="submit"
-        onChangeText={changeValue}
-        onSubmitEditing={saveValue}
-      />
-      {suggestions && (
-        <View marginHorizontal={-PAGE_INSET}>
-          <HorizontalScroll role="radiogroup" gap="$cardGap">
-            {suggestions.map((suggestion) => (
-              <Chip
-                key={suggestion}
-                role="radio"
-                label={suggestion}
-                isSelected={suggestion === value}
-                onPress={() => changeValue(suggestion)}
-              />
-            ))}
-          </HorizontalScroll>
-        </View>
-      )}
-      <Button label={t('common.save')} marginTop={4} disabled={!onSave} isLoading={isPending} onPress={saveValue} />
-    </Sheet>
+    <FontScaleLimit>
+      <Sheet
+        isOpen={isOpen}
+        title={title}
+        onOpened={suggestions ? undefined : () => inputRef.current?.focus()}
+        onClose={onClose}
+      >
+        {children}
+        <TextField
+          ref={inputRef}
+          label={label}
+          hint={`${characterCount} / ${maxLength}`}
+          value={value}
+          errorMessage={errorMessage}
+          enterKeyHint="done"
+          submitBehavior="submit"
+          onChangeText={changeValue}
+          onSubmitEditing={saveValue}
+        />
+        {suggestions && (
+          <View marginHorizontal={-PAGE_INSET}>
+            <HorizontalScroll role="radiogroup" gap="$cardGap">
+              {suggestions.map((suggestion) => (
+                <Chip
+                  key={suggestion}
+                  role="radio"
+                  label={suggestion}
+                  isSelected={suggestion === value}
+                  onPress={() => changeValue(suggestion)}
+                />
+              ))}
+            </HorizontalScroll>
+          </View>
+        )}
+        <Button label={t('common.save')} marginTop={4} disabled={!onSave} isLoading={isPending} onPress={saveValue} />
+      </Sheet>
+    </FontScaleLimit>
   );
 }

@@ -6,6 +6,7 @@ export const offline = {
   heading: 'No signal? No problem.',
   message:
     'Text, courses, events and frames already work offline. Add every spot’s photos, and they’ll stay up to date.',
+  completeMessage: 'The whole guide is on this phone. It updates itself whenever you’re online.',
   progress: '{{percent}}% of {{size}}',
   status: {
     downloading: 'Downloading…',

@@ -8,6 +8,7 @@ export const offline: Catalog['offline'] = {
   heading: '圏外でも安心',
   message:
     '説明文、コース、イベント、フレームはオフラインでも使えます。全スポットの写真も保存しておくと、自動で更新されます。',
+  completeMessage: 'ガイド全体をこの端末に保存しました。\n接続中は自動で更新されます。',
   progress: '{{size}}中 {{percent}}%',
   status: {
     downloading: '保存中…',

@@ -7,6 +7,7 @@ export const offline: Catalog['offline'] = {
   offerMessage: '신호가 없는 곳에서도 모든 사진을 볼 수 있어요.',
   heading: '신호가 없어도 괜찮아요',
   message: '설명, 코스, 이벤트, 프레임은 이미 오프라인에서 쓸 수 있어요. 명소 사진까지 저장하면 자동으로 업데이트돼요.',
+  completeMessage: '가이드 전체를 이 휴대폰에 저장했어요.\n연결되면 자동으로 업데이트돼요.',
   progress: '{{size}} 중 {{percent}}%',
   status: {
     downloading: '다운로드 중…',

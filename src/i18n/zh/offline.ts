@@ -7,6 +7,7 @@ export const offline: Catalog['offline'] = {
   offerMessage: '没有信号也能查看全部图片。',
   heading: '没有信号也不怕',
   message: '文字、路线、活动和相框已可离线使用。下载所有景点的图片后，还会自动更新。',
+  completeMessage: '整本指南已保存到这部手机，联网时会自动更新。',
   progress: '{{percent}}%，共{{size}}',
   status: {
     downloading: '正在下载…',
