@@ -1,4 +1,4 @@
-import { Anchor, Button, Group, Stack } from '@mantine/core';
+import { Anchor, Button, Group, Stack, Text } from '@mantine/core';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,6 +16,7 @@ import { showSuccess } from '../ui/notifications';
 import { QueryBoundary } from '../ui/query-boundary';
 import { SectionCard } from '../ui/section-card';
 import { AnnounceClosureButton } from './announce-closure-button';
+import { ClosedSpotNames } from './closed-spot-names';
 import { closureGroupsQuery, type ClosureGroup } from './closure-groups';
 
 /** Lists the current and upcoming closures, and ends them. */
@@ -49,7 +50,11 @@ export function ClosuresPage(): ReactNode {
           isPending={ending.isPending}
           onConfirm={() => ending.mutate(itemsToEnd)}
           onCancel={() => setItemsToEnd(null)}
-        />
+        >
+          <Text size="sm" fw={700}>
+            <ClosedSpotNames items={itemsToEnd} />
+          </Text>
+        </ConfirmDialog>
       )}
     </Page>
   );

@@ -1,5 +1,5 @@
 import { Alert, Button, Group, SegmentedControl, Text } from '@mantine/core';
-import { Eraser, Undo2, Waypoints } from 'lucide-react';
+import { Eraser, TriangleAlert, Undo2, Waypoints } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -110,7 +110,7 @@ function DistantStopsAlert({ geometry: { line, stops } }: { geometry: CourseGeom
 
   if (names.length === 0) return null;
   return (
-    <Alert color="yellow" p="xs" mt="xs">
+    <Alert color="yellow" icon={<TriangleAlert />} p="xs" mt="xs">
       {t('course.distantStops', { names })}
     </Alert>
   );

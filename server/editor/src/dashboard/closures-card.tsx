@@ -5,17 +5,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 
-import { useSpotsById } from '../api/queries';
+import { ClosedSpotNames } from '../closures/closed-spot-names';
 import { closureGroupsQuery } from '../closures/closure-groups';
-import { useDisplayName } from '../i18n/use-display-name';
 import { formatClosure } from '../lib/closures';
 import { QueryBoundary } from '../ui/query-boundary';
 import { SectionCard } from '../ui/section-card';
 
 export function ClosuresCard(): ReactNode {
   const { t } = useTranslation();
-  const getDisplayName = useDisplayName();
-  const spotsById = useSpotsById();
   const query = useQuery(closureGroupsQuery);
 
   return (
@@ -33,11 +30,7 @@ export function ClosuresCard(): ReactNode {
               component={Link}
               to="/closures"
               label={formatClosure(closure, t)}
-              description={
-                <Text span inherit lineClamp={2}>
-                  {items.map((item) => getDisplayName(spotsById.get(item.spotId)?.name)).join(' / ')}
-                </Text>
-              }
+              description={<ClosedSpotNames items={items} />}
               leftSection={
                 <ThemeIcon variant="light" color="red" size={36}>
                   <Megaphone size={18} />

@@ -31,7 +31,7 @@ export function ListFilters(props: ListFiltersProps): ReactNode {
         {(collection === 'spots' || collection === 'events') && (
           <CitySelect
             {...getFilterProps(t('fields.city'))}
-            w={150}
+            flex="1 1 130px"
             value={filters.city ?? null}
             onChange={(city) => onChange({ city: city ?? undefined })}
           />
@@ -39,7 +39,7 @@ export function ListFilters(props: ListFiltersProps): ReactNode {
         {collection === 'spots' && (
           <GenreSelect
             {...getFilterProps(t('fields.genre'))}
-            w={180}
+            flex="1 1 180px"
             value={filters.genre ?? null}
             onChange={(genre) => onChange({ genre: genre ?? undefined })}
           />
@@ -47,7 +47,7 @@ export function ListFilters(props: ListFiltersProps): ReactNode {
         <AttentionSelect {...props} />
         <Select
           aria-label={t('list.sort')}
-          w={190}
+          flex="1 1 190px"
           allowDeselect={false}
           leftSection={<ArrowDownUp size={16} />}
           data={(['default', 'updated'] as const).map((value) => ({ value, label: t(`list.sorts.${value}`) }))}
@@ -97,7 +97,7 @@ function AttentionSelect({ collection, filters, onChange }: ListFiltersProps): R
   return (
     <Select
       {...getFilterProps(t('list.attention'))}
-      w={210}
+      flex="1 1 200px"
       data={[
         ...warnings.map((value) => ({ value, label: t(`warnings.${value}`) })),
         ...languages.map((value) => ({
@@ -127,7 +127,7 @@ function SearchInput({ value, onChange }: { value: string; onChange: (search: st
       type="search"
       aria-label={t('list.search')}
       placeholder={t('list.search')}
-      flex="1 1 220px"
+      flex={{ base: '1 1 100%', lg: '6 1 220px' }}
       maxLength={200}
       leftSection={<Search size={16} />}
       value={typedText ?? value}

@@ -67,7 +67,7 @@ export const contentTypes = {
       append: 'Click the map along the way, in walking order.',
     },
     pointHint: 'Drag a white point to move it, or click it to remove it.',
-    distantStops: 'The route does not pass {{names, list}} yet.',
+    distantStops: 'The route does not pass {{names, list}} yet. Click the map there to add it to the line.',
     undo: 'Undo',
     joinStops: 'Join the stops',
     redraw: 'Redraw',

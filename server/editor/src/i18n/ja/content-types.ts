@@ -70,7 +70,7 @@ export const contentTypes: Translation<typeof english> = {
       append: '歩く順に地図をクリックして、線をのばします。',
     },
     pointHint: '白い点はドラッグで移動、クリックで削除できます。',
-    distantStops: 'ルートがまだ通っていないスポットがあります：{{names, list}}',
+    distantStops: 'ルートがまだ{{names, list}}を通っていません。地図でその場所をクリックすると、線がつながります。',
     undo: '元に戻す',
     joinStops: 'スポットを直線で結ぶ',
     redraw: '描き直す',
