@@ -9,9 +9,6 @@ import { EMAIL, getLocationLabels, launchStores, signIn } from '@test/launch-sto
 import { advanceTime, pressControl, renderApp, restartApp } from '@test/render-app';
 import { CASTLE, SPOTS } from '@test/spot-fixtures';
 
-// Swipeable needs shared-value listeners, which Reanimated's Jest mock lacks. e2e/favorites.spec.ts tests swiping.
-jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () => 'Swipeable');
-
 const hotel = createSavedLocation({
   label: 'Station hotel',
   lat: IZUMOSHI_STATION.lat + 0.0045,
