@@ -1,6 +1,7 @@
 import type { Spot } from '@/services/api-types';
 
-import { fetchCatalogItem, rewriteCatalogItems } from '../support/catalog-items';
+import { fetchCatalogItem, removeSampleData, rewriteCatalogItems } from '../support/catalog-items';
+import { pressButton } from '../support/gestures';
 import type { LaunchOptions } from '../support/preview-app';
 import { defineScene, type SceneContext } from './define-scene';
 
@@ -8,10 +9,6 @@ const AT_CASTLE_GATE = {
   permissions: { location: 'granted' },
   controls: { position: { lat: 35.4742, lng: 133.0515 } },
 } as const;
-
-function pressButton({ page }: SceneContext, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 async function openList({ app, page }: SceneContext, options: LaunchOptions = {}) {
   await app.launch({ path: '/courses', ...options });
@@ -31,13 +28,18 @@ async function openDetail({ app, page }: SceneContext, courseId: string, options
 
 async function walkCourse(context: SceneContext, courseId: string, reachedCount: number, options: LaunchOptions) {
   await openDetail(context, courseId, options);
-  await pressButton(context, context.t('course.start'));
+  await pressButton(context.page, context.t('course.start'));
   await context.page.getByTestId('next-stop').waitFor();
   for (let index = 0; index < reachedCount; index += 1)
-    await pressButton(context, context.t('course.walk.markReached'));
+    await pressButton(context.page, context.t('course.walk.markReached'));
 }
 
 defineScene('course-list', (context) => openList(context));
+
+defineScene('course-list-new-guide', async (context) => {
+  await removeSampleData(context.page);
+  await openList(context);
+});
 
 defineScene('course-list-nearest', async (context) => {
   await openList(context, AT_CASTLE_GATE);
@@ -89,8 +91,8 @@ defineScene('course-walk-location-denied', (context) =>
 
 defineScene('course-walk-stops', async (context) => {
   await walkCourse(context, 'matsue-castle-town', 1, AT_CASTLE_GATE);
-  await pressButton(context, context.t('course.walk.skip'));
-  await pressButton(context, context.t('course.walk.showStops'));
+  await pressButton(context.page, context.t('course.walk.skip'));
+  await pressButton(context.page, context.t('course.walk.showStops'));
 });
 
 defineScene('course-walk-summary', (context) => walkCourse(context, 'kaike-seaside', 4, AT_CASTLE_GATE));

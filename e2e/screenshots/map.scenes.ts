@@ -28,7 +28,7 @@ defineScene('map-outside-region', async (context) => {
   await pressLocateButton(context);
 });
 
-for (const spotId of ['matsue-castle', 'izumo-taisha', 'mizuki-shigeru-road', 'adachi-museum', 'tachikue-gorge']) {
+for (const spotId of ['mizuki-shigeru-road', 'tachikue-gorge']) {
   defineScene(`map-location-${spotId}`, async ({ app, page, t }) => {
     await app.launch({ path: `/spots/${spotId}` });
     await page.getByRole('tab', { name: t('spot.section.location') }).click();

@@ -1,4 +1,5 @@
 import { POSITION_PRESETS } from '../../dev/position-presets';
+import { removeSampleData } from '../support/catalog-items';
 import { API_URL } from '../support/environment';
 import type { LaunchOptions } from '../support/preview-app';
 import { defineScene, type SceneContext } from './define-scene';
@@ -25,6 +26,12 @@ defineScene('home', async ({ app, page, t }) => {
 defineScene('home-cities', async ({ app, page, t }) => {
   await app.launch();
   await page.getByRole('heading', { name: t('spot.exploreByCity') }).evaluate((heading) => heading.scrollIntoView());
+});
+
+defineScene('home-new-guide', async ({ app, page, t }) => {
+  await removeSampleData(page);
+  await app.launch();
+  await page.getByRole('heading', { name: t('spot.walkingCourses') }).waitFor();
 });
 
 defineScene('home-loading', async ({ app, page }) => {
@@ -88,6 +95,6 @@ defineScene('spot-photo-viewer', async (context) => {
 });
 
 defineScene('spot-japanese-card', async (context) => {
-  await openDetail(context, 'izumo-taisha');
+  await openDetail(context, 'mizuki-shigeru-road');
   await context.page.getByRole('button', { name: context.t('spot.japaneseCard.title') }).click();
 });

@@ -15,6 +15,15 @@ export async function rewriteCatalogItems<Item>(
   });
 }
 
+/** Makes `page` receive a guide without likes, local picks or events, as in a new deployment. */
+export async function removeSampleData(page: Page) {
+  const resetItems = (items: object[]) => items.map((item) => ({ ...item, likeCount: 0, localPick: false }));
+  await rewriteCatalogItems(page, 'spots', resetItems);
+  await rewriteCatalogItems(page, 'courses', resetItems);
+  await rewriteCatalogItems(page, 'events', () => []);
+  await page.route(`${API_URL}/like-counts`, (route) => route.fulfill({ json: { spots: {}, courses: {} } }));
+}
+
 /** Returns an item from the first page of a catalog route. */
 export async function fetchCatalogItem<Item extends { id: string }>(collection: string, id: string) {
   const response = await fetch(`${API_URL}/${collection}`);

@@ -13,7 +13,7 @@ const DATE_FORMATS = {
   monthDay: defineDateFormat({ timeZone: 'UTC', month: 'short', day: 'numeric' }),
   yearMonth: defineDateFormat({ timeZone: 'UTC', year: 'numeric', month: 'long' }),
   yearMonthDay: defineDateFormat({ timeZone: 'UTC', year: 'numeric', month: 'short', day: 'numeric' }),
-  full: defineDateFormat({ timeZone: 'UTC', year: 'numeric', month: 'long', day: 'numeric', weekday: 'short' }),
+  full: defineDateFormat({ timeZone: 'UTC', year: 'numeric', month: 'long', day: 'numeric', weekday: 'long' }),
 };
 
 const TIME_OPTIONS: Intl.DateTimeFormatOptions = { hour: 'numeric', minute: '2-digit' };

@@ -114,7 +114,7 @@ describe('a one-day event on 2027-08-01, with the device in America/Los_Angeles'
 describe('event detail', () => {
   const initialUrl = `/events/${festival.id}`;
 
-  it.each(['Sun, August 1, 2027', 'Fireworks over the lake.', 'Matsue City website'])('shows "%s"', async (text) => {
+  it.each(['Sunday, August 1, 2027', 'Fireworks over the lake.', 'Matsue City website'])('shows "%s"', async (text) => {
     await renderEvents([festival], { initialUrl });
 
     expect(screen.getByText(text)).toBeOnTheScreen();

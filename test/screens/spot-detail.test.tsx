@@ -40,6 +40,16 @@ describe('content', () => {
     expect(screen.getByTestId('genre-placeholder')).toBeOnTheScreen();
   });
 
+  it('shows the genre placeholder when an image has not loaded after 2 seconds', async () => {
+    await renderDetail({ photos: ['/media/keep'] });
+
+    // The detail size falls back to the list size, and that to the placeholder.
+    await advanceTime(1000);
+    await advanceTime(1000);
+
+    expect(screen.getByTestId('genre-placeholder')).toBeOnTheScreen();
+  });
+
   it('shows the credit of the image that was enlarged', async () => {
     await renderDetail({ photos: ['/media/keep', '/media/moat'], photoCredits: ['', 'City of Matsue'] });
 

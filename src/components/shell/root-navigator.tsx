@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 
 import { LanguageScreen } from '@/components/shell/language-screen';
 import { STACK_OPTIONS } from '@/components/shell/stack-options';
+import { FontScaleLimit } from '@/components/ui/font-scale-limit';
 import { ToastHost } from '@/components/ui/toast-host';
 import { useColors, useThemeScheme } from '@/hooks/use-colors';
 import { useClockLifecycle } from '@/hooks/use-japan-date';
@@ -29,7 +30,9 @@ export function RootNavigator(): ReactElement {
     <ThemeProvider value={{ ...baseTheme, colors: { ...baseTheme.colors, background: pageBackground } }}>
       <StatusBar style={isDark ? 'light' : 'dark'} />
       <Stack screenOptions={{ ...STACK_OPTIONS, animation: 'ios_from_right' }} />
-      <ToastHost />
+      <FontScaleLimit>
+        <ToastHost />
+      </FontScaleLimit>
     </ThemeProvider>
   );
 }

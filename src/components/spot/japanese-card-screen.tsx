@@ -2,7 +2,7 @@ import { View } from '@tamagui/core';
 import { YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { LocationMap } from '@/components/map/location-map';
 import { FontScaleLimit } from '@/components/ui/font-scale-limit';
@@ -13,8 +13,21 @@ import { useBottomInset } from '@/hooks/use-tab-bar-inset';
 import { getLocalizedText } from '@/lib/localized-text';
 import type { Spot } from '@/services/api-types';
 
+/** The page inset, border and padding on both sides of the card's text, in points. */
+const CARD_HORIZONTAL_SPACE = 68;
+const MAX_NAME_FONT_SIZE = 42;
+const MAX_NAME_LINE_LENGTH = 10;
+
+/** Returns the font size at which the full-width characters of `name` fill the fewest lines evenly. */
+function getNameFontSize(name: string, lineWidth: number): number {
+  const lineCount = Math.ceil(name.length / MAX_NAME_LINE_LENGTH);
+  const lineLength = Math.ceil(name.length / lineCount);
+  return Math.min(MAX_NAME_FONT_SIZE, Math.floor(lineWidth / lineLength));
+}
+
 function DestinationCard({ spot }: { spot: Spot }): ReactElement {
   const { t } = useTranslation();
+  const nameFontSize = getNameFontSize(spot.name.ja, useWindowDimensions().width - CARD_HORIZONTAL_SPACE);
 
   return (
     <YStack
@@ -25,7 +38,7 @@ function DestinationCard({ spot }: { spot: Spot }): ReactElement {
       borderColor="$accent"
       backgroundColor="$cardBackground"
     >
-      <Text variant="heading" color="$accent" lineHeight={32}>
+      <Text variant="heading" color="$accent" lineHeight={32} allowFontScaling={false}>
         {t('spot.japaneseCard.request', { lng: 'ja' })}
       </Text>
       <View height={StyleSheet.hairlineWidth} backgroundColor="$divider" />
@@ -35,7 +48,7 @@ function DestinationCard({ spot }: { spot: Spot }): ReactElement {
             {spot.nameKana}
           </Text>
         )}
-        <Text variant="display" fontSize={42} lineHeight={54}>
+        <Text variant="display" fontSize={nameFontSize} lineHeight={nameFontSize + 12} allowFontScaling={false}>
           {spot.name.ja}
         </Text>
       </YStack>

@@ -3,6 +3,7 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import { useStore } from 'zustand';
 
 import { Button } from '@/components/ui/button';
+import { FontScaleLimit } from '@/components/ui/font-scale-limit';
 import type { IconComponent } from '@/components/ui/icon';
 import { useStores } from '@/hooks/use-stores';
 import { useTabBarInset } from '@/hooks/use-tab-bar-inset';
@@ -10,7 +11,8 @@ import { SHADOWS } from '@/lib/theme';
 
 /** The bottom padding that keeps a list's end clear of the button. */
 export const FLOATING_BUTTON_INSET = 68;
-const TOAST_OFFSET = 64;
+/** Clears a toast of two lines at the largest font scale. */
+const TOAST_OFFSET = 88;
 
 type FloatingButtonProps = { icon: IconComponent; label: string; onPress: () => void };
 
@@ -24,7 +26,9 @@ export function FloatingButton(buttonProps: FloatingButtonProps): ReactElement {
 
   return (
     <Animated.View style={[{ position: 'absolute', bottom: tabBarInset + 4, alignSelf: 'center' }, offsetStyle]}>
-      <Button {...buttonProps} paddingHorizontal={26} boxShadow={SHADOWS.button} />
+      <FontScaleLimit>
+        <Button {...buttonProps} paddingHorizontal={26} boxShadow={SHADOWS.button} />
+      </FontScaleLimit>
     </Animated.View>
   );
 }
