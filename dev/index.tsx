@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { AppRoot } from '@/app-root';
 
 import { ControlPanel } from './control-panel/control-panel';
+import { enableMouseSwipes } from './mouse-swipes';
 import { previewControls } from './preview-controls';
 import { previewDevice } from './preview-device';
 import './preview.css';
@@ -14,6 +15,7 @@ import { previewHttpAdapter } from './stand-ins/http-adapter';
 const MIN_WIDTH_FOR_CONTROL_PANEL = 800;
 
 setWasmUrl(lottieWasmUrl);
+enableMouseSwipes();
 
 function PhonePreview(): ReactElement {
   return (

@@ -48,6 +48,20 @@ test('shows a banner and the Area order when location is denied', { tag: '@accep
   await expect(page.getByRole('heading', { name: 'Izumo', exact: true })).toBeVisible();
 });
 
+test("moves the first card of Home's carousel out of view on a swipe, without opening it", async ({ app, page }) => {
+  await app.launch();
+  const carousel = page.getByTestId('recommended-carousel');
+  const firstCard = carousel.getByRole('button', { name: / · /, includeHidden: true }).first();
+  await firstCard.hover({ position: { x: 290, y: 120 } });
+
+  await page.mouse.down();
+  await page.mouse.move(60, 270, { steps: 12 });
+  await page.mouse.up();
+
+  await expect(firstCard).not.toBeInViewport({ ratio: 0.1 });
+  await expect(page).toHaveURL('/');
+});
+
 test('opens a linked spot after the language has been chosen', async ({ app, page }) => {
   await app.launch({ path: '/spots/matsue-castle', language: null });
 

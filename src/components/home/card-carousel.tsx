@@ -14,6 +14,8 @@ import type { Course, Spot } from '@/services/api-types';
 
 /** A drag must be this far sideways before the carousel takes it from the page's vertical scroll. */
 const PAN_ACTIVATION_DISTANCE = 10;
+/** A flick continues for the distance that its velocity covers in this time. */
+const INERTIA_SECONDS = 0.2;
 
 type CarouselItem = Spot | Course;
 
@@ -47,8 +49,11 @@ export function CardCarousel({ items }: { items: CarouselItem[] }): ReactElement
       data={items}
       keyExtractor={getItemKey}
       loop={false}
+      // The default mode returns to the previous card whenever the finger rests before it lifts.
+      snapMode="nearest"
+      snapMomentum={INERTIA_SECONDS}
       itemSize={COVER_CARD_SIZE.width + CARD_GAP}
-      renderWindowSize={5}
+      renderWindowSize={3}
       style={{ width: windowWidth, height: COVER_CARD_SIZE.height }}
       onConfigurePanGesture={(gesture) => gesture.activeOffsetX([-PAN_ACTIVATION_DISTANCE, PAN_ACTIVATION_DISTANCE])}
       onSnapToItem={setCurrentIndex}

@@ -18,7 +18,7 @@ export function GenreShortcuts(): ReactElement {
   const { fontScale } = useWindowDimensions();
 
   return (
-    <HorizontalScroll justifyContent="space-between" gap={fontScale > 1 ? 14 : 4} paddingTop={14} paddingBottom={6}>
+    <HorizontalScroll justifyContent="space-between" gap={fontScale > 1 ? 14 : 4} paddingTop={14} paddingBottom={10}>
       {GENRES.map((genre) => (
         <Pressable key={genre} alignItems="center" gap={5} onPress={() => openSpotSearch({ sort: 'genre', genre })}>
           <View padding={11} borderRadius="$pill" backgroundColor={applyOpacity(colors[genre], 0.15)}>
