@@ -2,8 +2,15 @@ import type { Page } from '@playwright/test';
 
 import { expect, test } from './support/fixtures';
 
+const SCREEN_CENTER_X = 195;
+
 function getPin(page: Page) {
   return page.getByTestId('map-container').getByRole('button', { name: 'Inasa Beach', exact: true });
+}
+
+async function getPinCenterX(page: Page) {
+  const bounds = await getPin(page).boundingBox();
+  return bounds ? bounds.x + bounds.width / 2 : NaN;
 }
 
 /** Moves two fingers, centered on the screen, from `startGap` to `endGap` pixels apart. */
@@ -11,7 +18,7 @@ async function pinchMap(page: Page, startGap: number, endGap: number) {
   const stepCount = 12;
   const session = await page.context().newCDPSession(page);
   const getTouchPoints = (gap: number) =>
-    [-1, 1].map((direction, id) => ({ id, x: 195 + (direction * gap) / 2, y: 560 }));
+    [-1, 1].map((direction, id) => ({ id, x: SCREEN_CENTER_X + (direction * gap) / 2, y: 560 }));
 
   await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: getTouchPoints(startGap) });
   for (let step = 1; step <= stepCount; step += 1) {
@@ -24,8 +31,8 @@ async function pinchMap(page: Page, startGap: number, endGap: number) {
 test.beforeEach(async ({ app, page }) => {
   await app.launch({ path: '/search?view=map' });
   await page.getByRole('searchbox').fill('Inasa Beach');
-  // Hovering waits until the camera has stopped moving the pin.
-  await getPin(page).hover();
+  // Playwright scrolls the map's container when it acts on a moving pin, so the camera must stop first.
+  await expect.poll(() => getPinCenterX(page)).toBeCloseTo(SCREEN_CENTER_X, 1);
   await expect(page.getByText('200 m', { exact: true })).toBeVisible();
 });
 
