@@ -3,7 +3,7 @@ import type { Locator, Page } from '@playwright/test';
 import { hasOverlap } from '@/lib/map-projection';
 
 import { findSeriousViolations } from './support/accessibility';
-import { launchArViewer } from './support/ar-viewer';
+import { dragSliderToEdge, launchArViewer } from './support/ar-viewer';
 import { expect, test } from './support/fixtures';
 
 /** From Matsue Castle, this direction has spots on both sides of the walking limit. */
@@ -27,16 +27,6 @@ async function getMaxLabelDistanceMeters(page: Page) {
   return Math.max(...distanceLabels.map((label) => parseFloat(label.replace(' km', 'e3'))));
 }
 
-/** Drags the thumb past the end of its track, to an edge of the screen. */
-async function dragSliderToEdge(page: Page, edge: 'left' | 'right') {
-  const [thumb] = await getAllBounds(page.getByRole('slider'));
-  const edgeX = { left: 1, right: (page.viewportSize()?.width ?? 0) - 1 }[edge];
-  await page.getByRole('slider').hover();
-  await page.mouse.down();
-  await page.mouse.move(edgeX, thumb?.top ?? 0, { steps: 5 });
-  await page.mouse.up();
-}
-
 async function selectDrivingAt20Km(page: Page) {
   await page.getByRole('button', { name: 'Walking mode' }).click();
   await page.getByRole('button', { name: 'OK', exact: true }).click();
@@ -49,7 +39,7 @@ test(
   { tag: '@acceptance-4' },
   async ({ app, page }) => {
     await launchArViewer(app, TOWARD_YAEGAKI_SHRINE);
-    await page.getByRole('slider').press('Home');
+    await dragSliderToEdge(page, 'left');
     await expect(page.getByRole('slider')).toHaveAttribute('aria-valuetext', '0.1 km');
 
     await dragSliderToEdge(page, 'right');

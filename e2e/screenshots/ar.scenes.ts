@@ -1,5 +1,5 @@
 import { POSITION_PRESETS } from '../../dev/position-presets';
-import { launchArViewer } from '../support/ar-viewer';
+import { dragSliderToEdge, launchArViewer } from '../support/ar-viewer';
 import { API_URL } from '../support/environment';
 import { pressButton } from '../support/gestures';
 import type { LaunchOptions } from '../support/preview-app';
@@ -36,8 +36,7 @@ defineScene('ar-castle-20km', async (context) => {
   await showLabels(context, { headingDegrees: 160 });
   await pressButton(context.page, context.t('ar.switchMode.walking'));
   await pressButton(context.page, context.t('ar.notice.dismiss'));
-  await context.page.getByRole('slider').press('End');
-  await context.page.getByRole('slider').blur();
+  await dragSliderToEdge(context.page, 'right');
 });
 
 defineScene('ar-station', (context) => showLabels(context, { position: IZUMOSHI_STATION, headingDegrees: 67 }));
