@@ -25,9 +25,11 @@ console.log(`
 // Kumoji uses none of Expo's hosted services, so its CLI always runs offline.
 const { result } = concurrently(
   [
-    { name: 'server', command: 'npm run --silent dev', cwd: 'server' },
+    { name: 'server', command: 'npm run --silent dev', cwd: 'server', raw: true },
     {
       name: 'metro',
+      // Attached to the terminal, for its QR code and key commands.
+      raw: true,
       command: `${WAIT_FOR_SERVER} && expo start --offline --dev-client --port ${METRO_PORT}`,
       env: EXPO_ENVIRONMENT,
     },
@@ -37,7 +39,7 @@ const { result } = concurrently(
       env: EXPO_ENVIRONMENT,
     },
   ],
-  { killOthersOn: ['failure', 'success'], raw: true },
+  { killOthersOn: ['failure', 'success'] },
 );
 
 // The process that failed has already printed its reason.

@@ -6,7 +6,12 @@ import { type PermissionName, previewControls } from '../preview-controls';
 import { Checkbox, Select, Slider } from './inputs';
 import { SignInCode } from './sign-in-code';
 
-const PERMISSION_NAMES: PermissionName[] = ['location', 'camera', 'motion', 'gallery'];
+const PERMISSIONS: { name: PermissionName; label: string }[] = [
+  { name: 'location', label: 'Location' },
+  { name: 'camera', label: 'Camera' },
+  { name: 'motion', label: 'Motion' },
+  { name: 'gallery', label: 'Gallery' },
+];
 const PERMISSION_STATUSES = { 'Not asked yet': 'undetermined', Granted: 'granted', Denied: 'denied' } as const;
 const ROTATIONS = { Upright: 0, 'Turned left': -90, 'Turned right': 90 } as const;
 const LUCK_SETTINGS = { 'One in ten': null, Always: true, Never: false };
@@ -46,10 +51,10 @@ export function ControlPanel(): ReactElement {
       />
 
       <h2>Permissions</h2>
-      {PERMISSION_NAMES.map((name) => (
+      {PERMISSIONS.map(({ name, label }) => (
         <Select
           key={name}
-          label={`Access to ${name}`}
+          label={label}
           valuesByName={PERMISSION_STATUSES}
           value={permissions[name]}
           onChange={(status) => setState({ permissions: { ...permissions, [name]: status } })}
