@@ -46,10 +46,10 @@ export function hasWarning(contentType: ContentType, warning: ContentWarning, to
 function matchesSearch({ nameColumn, searchExpressions = [] }: ContentType, search: string): SQL | undefined {
   const names = LANGUAGES.map((language) => sql`${nameColumn}->>${language}::text`);
   const searchedText = sql`lower(normalize(concat_ws(' ', ${sql.join([...names, ...searchExpressions], sql`, `)}), nfkc))`;
-  const words = search.normalize('NFKC').toLowerCase().split(/\s+/);
+  const searchTerms = search.normalize('NFKC').toLowerCase().split(/\s+/);
   return and(
-    ...words.map((word) => {
-      const spellings = new Set([word, Encoding.toHiraganaCase(word), Encoding.toKatakanaCase(word)]);
+    ...searchTerms.map((term) => {
+      const spellings = new Set([term, Encoding.toHiraganaCase(term), Encoding.toKatakanaCase(term)]);
       return matchesAny([...spellings].map((spelling) => sql`strpos(${searchedText}, ${spelling}) > 0`));
     }),
   );

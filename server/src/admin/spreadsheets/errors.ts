@@ -8,6 +8,13 @@ export function createUnreadableSpreadsheetError(): ApiError {
   });
 }
 
+export function createBinaryFileError(): ApiError {
+  return new ApiError(422, 'unreadable_file', {
+    ja: 'このファイルは表ではないか、制御文字を含むため読み込めません。Excelで開き、パスワードなしの「Excel ブック (.xlsx)」で保存し直してください。',
+    en: 'This file cannot be read: it is not a table, or it contains control characters. Open it in Excel and save it as "Excel Workbook (.xlsx)" without a password.',
+  });
+}
+
 export function createUnclosedQuoteError(rowNumber: number): ApiError {
   return new ApiError(422, 'unreadable_file', {
     ja: `${rowNumber}行目の引用符（"）が閉じられていません。修正してから、もう一度お試しください。`,

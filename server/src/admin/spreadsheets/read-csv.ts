@@ -1,9 +1,14 @@
-import { isUtf8 } from 'node:buffer';
 import { CsvError, parse, type Options } from 'csv-parse/sync';
+import Encoding from 'encoding-japanese';
 import { countBy, maxBy } from 'es-toolkit';
 import { decodeText } from '../files/decode-text.ts';
 import { MAX_WORKSHEET_ROW_COUNT } from '../files/limits.ts';
-import { createTooManyRowsError, createUnclosedQuoteError, createUnreadableSpreadsheetError } from './errors.ts';
+import {
+  createBinaryFileError,
+  createTooManyRowsError,
+  createUnclosedQuoteError,
+  createUnreadableSpreadsheetError,
+} from './errors.ts';
 
 const DELIMITERS = [',', '\t', ';'] as const;
 const SAMPLE_RECORD_COUNT = 50;
@@ -45,9 +50,8 @@ function parseRecords(text: string, delimiter: string): string[][] {
 
 /** Returns one record for each row that a spreadsheet program would show, blank rows included. */
 export function readCsv(bytes: Uint8Array): string[][] {
+  if (Encoding.detect(bytes) === 'BINARY') throw createBinaryFileError();
   const text = decodeText(bytes).trimEnd();
-  const isBinary = !isUtf8(bytes) && text.includes('\0');
-  if (isBinary) throw createUnreadableSpreadsheetError();
   const delimiter = maxBy(DELIMITERS, (candidate) => getDelimiterScore(text, candidate));
   return parseRecords(text, delimiter);
 }

@@ -18,13 +18,18 @@ describe('readSpreadsheet with CSV', () => {
   it.each([
     ['UTF-8', Buffer.from(CSV)],
     ['UTF-8 with a BOM', Buffer.from(`\uFEFF${CSV}`)],
-    ['UTF-8 with control characters', Buffer.from(`${CSV}\x00\x01\x1B`)],
     ['Shift_JIS', encodeShiftJis(CSV)],
-    ['Shift_JIS with a control character', encodeShiftJis(`${CSV}\x01`)],
     ['UTF-16 LE', Buffer.from(`\uFEFF${CSV}`, 'utf16le')],
     ['UTF-16 BE', Buffer.from(`\uFEFF${CSV}`, 'utf16le').swap16()],
   ])('decodes %s', async (_encoding, bytes) => {
     expect(await readRows(bytes)).toMatchObject([{ cells: ['名称', '説明'] }, { cells: ['松江城', '①天守～髙台'] }]);
+  });
+
+  it.each([
+    ['UTF-8', Buffer.from(`${CSV}\x01`)],
+    ['Shift_JIS', encodeShiftJis(`${CSV}\x01`)],
+  ])('refuses %s with a control character, and names that cause', async (_encoding, bytes) => {
+    await expect(readRows(bytes)).rejects.toThrow('control characters');
   });
 
   it.each(['\t', ';'])('splits at %j although the title and the text have commas', async (delimiter) => {
