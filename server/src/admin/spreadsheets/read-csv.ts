@@ -10,6 +10,7 @@ import {
   createUnreadableSpreadsheetError,
 } from './errors.ts';
 
+const TEXT_ENCODINGS = ['ASCII', 'UTF8', 'UTF16', 'SJIS', 'EUCJP'];
 const DELIMITERS = [',', '\t', ';'] as const;
 const SAMPLE_RECORD_COUNT = 50;
 const CSV_OPTIONS: Options = {
@@ -50,7 +51,7 @@ function parseRecords(text: string, delimiter: string): string[][] {
 
 /** Returns one record for each row that a spreadsheet program would show, blank rows included. */
 export function readCsv(bytes: Uint8Array): string[][] {
-  if (Encoding.detect(bytes) === 'BINARY') throw createBinaryFileError();
+  if (bytes.length > 0 && !TEXT_ENCODINGS.includes(String(Encoding.detect(bytes)))) throw createBinaryFileError();
   const text = decodeText(bytes).trimEnd();
   const delimiter = maxBy(DELIMITERS, (candidate) => getDelimiterScore(text, candidate));
   return parseRecords(text, delimiter);

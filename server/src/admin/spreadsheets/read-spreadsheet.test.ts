@@ -26,7 +26,7 @@ describe('readSpreadsheet with CSV', () => {
   });
 
   it.each([
-    ['UTF-8', Buffer.from(`${CSV}\x01`)],
+    ['UTF-8', Buffer.from(`${CSV}\x1B`)],
     ['Shift_JIS', encodeShiftJis(`${CSV}\x01`)],
   ])('refuses %s with a control character, and names that cause', async (_encoding, bytes) => {
     await expect(readRows(bytes)).rejects.toThrow('control characters');
