@@ -1,6 +1,4 @@
 /** With both variables set, the browser tests use those running servers, such as those of `npm run dev`. */
-const { E2E_API_URL, E2E_PREVIEW_URL } = process.env;
-
-export const USES_RUNNING_SERVERS = Boolean(E2E_API_URL && E2E_PREVIEW_URL);
-export const API_URL = E2E_API_URL ?? 'http://localhost:3100';
-export const PREVIEW_URL = E2E_PREVIEW_URL ?? 'http://localhost:8182';
+export const USES_RUNNING_SERVERS = Boolean(process.env.E2E_API_URL && process.env.E2E_PREVIEW_URL);
+export const API_URL = process.env.E2E_API_URL ?? 'http://localhost:3100';
+export const PREVIEW_URL = process.env.E2E_PREVIEW_URL ?? 'http://localhost:8182';
