@@ -33,14 +33,17 @@ export function createSearchIndex(spots: readonly Spot[]): SearchIndex {
  */
 export function searchSpots(index: SearchIndex, query: string, language: Language): Spot[] {
   const queryWords = foldWords(query);
-  const containsQuery = (text: string): boolean => queryWords.every((word) => text.includes(word));
+  const matches = queryWords.reduce(
+    (entries, word) => entries.filter(({ foldedTerms }) => foldedTerms.includes(word)),
+    index,
+  );
+
   const displayedNameMatches: Spot[] = [];
   const otherMatches: Spot[] = [];
-
-  for (const { spot, foldedName, foldedTerms } of index) {
-    if (!containsQuery(foldedTerms)) continue;
+  for (const { spot, foldedName } of matches) {
     const displayedName = foldedName[resolveTextLanguage(spot.name, language)];
-    (containsQuery(displayedName) ? displayedNameMatches : otherMatches).push(spot);
+    if (queryWords.every((word) => displayedName.includes(word))) displayedNameMatches.push(spot);
+    else otherMatches.push(spot);
   }
   return displayedNameMatches.concat(otherMatches);
 }
