@@ -20,7 +20,10 @@ defineScene('map-neighborhood', async (context) => {
 defineScene('map-selected-spot', async (context) => {
   await openMap(context);
   await context.page.getByRole('searchbox').fill('稲佐の浜');
-  await context.page.getByTestId('map-container').getByRole('button').first().click();
+  await context.page
+    .getByTestId('map-container')
+    .getByRole('button', { name: /稲佐|Inasa|稻佐|이나사/ })
+    .click();
 });
 
 defineScene('map-outside-region', async (context) => {

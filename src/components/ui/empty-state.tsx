@@ -43,11 +43,11 @@ export function EmptyState({ pose, title, message, action, isAboveKeyboard, chil
         <View marginBottom={12} borderRadius="$pill" backgroundColor="$accentBackground">
           <Mascot pose={pose} size={mascotSize} />
         </View>
-        <Text role="heading" variant="heading" textAlign="center">
+        <Text role="heading" variant={isWindowShort ? 'title' : 'heading'} textAlign="center">
           {title}
         </Text>
         {message !== undefined && (
-          <Text variant="paragraph" color="$textSecondary" textAlign="center">
+          <Text variant={isWindowShort ? 'body' : 'paragraph'} color="$textSecondary" textAlign="center">
             {message}
           </Text>
         )}
