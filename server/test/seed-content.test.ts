@@ -5,7 +5,7 @@ import { describe, expect, it } from 'vitest';
 import { courseFieldsSchema } from '../src/admin/courses/schemas.ts';
 import { spotFieldsSchema } from '../src/admin/spots/schemas.ts';
 import { estimateWalkingMinutes, getDistanceMeters, getLengthKm, type Position } from '../src/common/geo.ts';
-import { createEmptyText } from '../src/common/localized-text.ts';
+import { createEmptySpotFields } from '../src/common/empty-spot.ts';
 import { CITIES, GENRES } from '../src/common/taxonomy.ts';
 import { readSeedFiles, SEED_DIRECTORY } from '../src/seed/seed-files.ts';
 
@@ -14,16 +14,6 @@ const seedFiles = await readSeedFiles();
 const { spots, courses, frames } = seedFiles;
 
 const PUBLICATION_FIELDS = { localPick: false, published: true };
-const EMPTY_SPOT_FIELDS = {
-  photos: [],
-  photoCredits: [],
-  openingHours: [],
-  hoursNote: createEmptyText(),
-  feeText: createEmptyText(),
-  phone: '',
-  website: '',
-  news: [],
-};
 
 const localizedTexts = [
   ...spots.flatMap((spot) => [spot.name, spot.addressText, spot.sights, spot.access]),
@@ -94,7 +84,7 @@ describe('seed spots', () => {
 
   it('match the spot schema of the editor API', () => {
     const invalidSpots = spots.filter(
-      (spot) => !spotFieldsSchema.safeParse({ ...spot, ...EMPTY_SPOT_FIELDS, ...PUBLICATION_FIELDS }).success,
+      (spot) => !spotFieldsSchema.safeParse({ ...createEmptySpotFields(), ...spot, ...PUBLICATION_FIELDS }).success,
     );
 
     expect(invalidSpots).toEqual([]);

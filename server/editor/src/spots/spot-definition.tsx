@@ -4,9 +4,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 
+import { createEmptySpotFields } from '../../../src/common/empty-spot';
 import type { ContentDefinition } from '../content/content-definition';
 import type { SpotValues } from '../content/content-values';
-import { createEmptyText } from '../lib/localized-text';
 import { SpotFields } from './spot-fields';
 import { SpotPreview } from './spot-preview';
 
@@ -22,28 +22,7 @@ function SignMenuItem({ id }: { id: string }): ReactNode {
 
 export const spotDefinition: ContentDefinition<SpotValues> = {
   collection: 'spots',
-  emptyValues: {
-    name: createEmptyText(),
-    nameKana: '',
-    aliases: [],
-    genre: null,
-    city: null,
-    lat: '',
-    lng: '',
-    sights: createEmptyText(),
-    addressText: createEmptyText(),
-    access: createEmptyText(),
-    photos: [],
-    photoCredits: [],
-    openingHours: [],
-    hoursNote: createEmptyText(),
-    feeText: createEmptyText(),
-    phone: '',
-    website: '',
-    news: [],
-    localPick: false,
-    published: false,
-  },
+  emptyValues: { ...createEmptySpotFields(), genre: null, city: null, lat: '', lng: '' },
   Fields: SpotFields,
   Preview: SpotPreview,
   MenuItems: SignMenuItem,

@@ -1,6 +1,6 @@
+import { createEmptySpotFields } from '../../common/empty-spot.ts';
 import { getDistanceMeters } from '../../common/geo.ts';
 import type { Genre } from '../../common/taxonomy.ts';
-import { createEmptyText } from '../../common/localized-text.ts';
 import type { SpotFields } from '../spots/schemas.ts';
 import { spotType } from '../spots/spot-type.ts';
 import { getComparisonKey } from '../spreadsheets/cell-text.ts';
@@ -12,26 +12,7 @@ import { createSpotColumns } from './spot-columns.ts';
 const MATCH_RADIUS_METERS = 100;
 
 function createDefaultSpot(cells: Cells, genre: Genre): Partial<SpotFields> {
-  return {
-    name: createEmptyText(),
-    nameKana: '',
-    aliases: [],
-    genre,
-    city: inferCity(cells['addressText.ja'], cells.publisher),
-    addressText: createEmptyText(),
-    sights: createEmptyText(),
-    access: createEmptyText(),
-    photos: [],
-    photoCredits: [],
-    openingHours: [],
-    hoursNote: createEmptyText(),
-    feeText: createEmptyText(),
-    phone: '',
-    website: '',
-    news: [],
-    localPick: false,
-    published: false,
-  };
+  return { ...createEmptySpotFields(), genre, city: inferCity(cells['addressText.ja'], cells.publisher) };
 }
 
 export function createSpotLayout(
